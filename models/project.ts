@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { collapseWhitespace, isWithinLength } from '@/utils/text';
+
+import { MAX_PROJECT_DESCRIPTION_LENGTH, MAX_PROJECT_NAME_LENGTH } from './limits';
+import { type LocalDate, localDateSchema } from './localDate';
+import { idSchema, type Project } from './records';
+
+/** Each issue message is a key of `locales/en/validation.json`. */
+export const projectInputSchema = z.object({
+  name: z
+    .string()
+    .overwrite(collapseWhitespace)
+    .min(1, 'projectNameRequired')
+    .refine((name) => isWithinLength(name, MAX_PROJECT_NAME_LENGTH), 'projectNameTooLong'),
+  description: z
+    .string()
+    .trim()
+    .refine(
+      (description) => isWithinLength(description, MAX_PROJECT_DESCRIPTION_LENGTH),
+      'projectDescriptionTooLong',
+    ),
+  startDate: localDateSchema,
+  coverPhotoId: idSchema.nullable(),
+});
+
+export type ProjectInput = z.infer<typeof projectInputSchema>;
+
+export interface ProjectOverview extends Project {
+  entryCount: number;
+  photoCount: number;
+  activeDayCount: number;
+  firstEntryDate: LocalDate | null;
+  lastEntryDate: LocalDate | null;
+  /** The chosen cover while that photo exists, otherwise the latest photo. */
+  displayedCoverPhotoId: string | null;
+}
+
+/** A date on which a project has entries. */
+export interface ActivityDay {
+  localDate: LocalDate;
+  entryCount: number;
+  /** The color of one story tagged on that date, or null when there is none. */
+  storyColor: string | null;
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { ENTRY_ORDERS } from './entry';
+import { THEME_IDS } from './theme';
+
+/** Per-device settings, which never sync. A missing or invalid value takes its default. */
+export const settingsSchema = z.object({
+  themeId: z.enum(THEME_IDS).catch('classic'),
+  timelineOrder: z.enum(ENTRY_ORDERS).catch('newestFirst'),
+  lastProjectId: z.string().nullable().catch(null),
+  isPro: z.boolean().catch(false),
+  proExpiresAt: z.number().nullable().catch(null),
+  hasSummaryConsent: z.boolean().catch(false),
+  widgetStoryId: z.string().nullable().catch(null),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

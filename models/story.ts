@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { collapseWhitespace, isWithinLength } from '@/utils/text';
+
+import { MAX_STORY_NAME_LENGTH } from './limits';
+import { calculateDurationDays, type LocalDate } from './localDate';
+import { colorSchema, type Story } from './records';
+
+/** Each issue message is a key of `locales/en/validation.json`. */
+export const storyInputSchema = z.object({
+  name: z
+    .string()
+    .overwrite(collapseWhitespace)
+    .min(1, 'storyNameRequired')
+    .refine((name) => isWithinLength(name, MAX_STORY_NAME_LENGTH), 'storyNameTooLong'),
+  color: colorSchema,
+});
+
+export type StoryInput = z.infer<typeof storyInputSchema>;
+
+export type StoryTag = Pick<Story, 'id' | 'name' | 'color'>;
+
+export interface StorySpan {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+  durationDays: number;
+}
+
+export interface StoryOverview extends StoryTag {
+  projectId: string;
+  projectName: string;
+  createdAt: number;
+  entryCount: number;
+  /** The distinct dates of the story's entries, oldest first. */
+  entryDates: LocalDate[];
+  /** Null until an entry is tagged. */
+  span: StorySpan | null;
+}
+
+export function getStorySpan(sortedEntryDates: LocalDate[]): StorySpan | null {
+  const firstDate = sortedEntryDates.at(0);
+  const lastDate = sortedEntryDates.at(-1);
+  if (!firstDate || !lastDate) return null;
+  return { firstDate, lastDate, durationDays: calculateDurationDays(firstDate, lastDate) };
+}
+
+function getStoryNameKey(name: string): string {
+  // Upper case first, so that "ß" equals "SS" and a final sigma equals any other.
+  return collapseWhitespace(name).normalize('NFC').toUpperCase().toLowerCase();
+}
+
+/** Story names are unique within a project, ignoring case. */
+export function findStoryByName<Item extends StoryTag>(
+  stories: Item[],
+  name: string,
+): Item | undefined {
+  const nameKey = getStoryNameKey(name);
+  return stories.find((story) => getStoryNameKey(story.name) === nameKey);
+}

@@ -1,0 +1,18 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+export interface DeviceState {
+  isForeground: boolean;
+  isOnline: boolean;
+  isLowPower: boolean;
+  isReducedMotion: boolean;
+}
+
+export const DEFAULT_DEVICE_STATE: DeviceState = {
+  isForeground: true,
+  isOnline: true,
+  isLowPower: false,
+  isReducedMotion: false,
+};
+
+/** A read-only store that follows the device while the app runs. */
+export type DeviceStatus = Omit<StoreApi<DeviceState>, 'setState'>;

@@ -1,0 +1,12 @@
+import type { Database } from './database/database';
+import type { DeviceStatus } from './deviceStatus';
+import type { PhotoStorage } from './photos/photoStorage';
+import type { SettingsStore } from './settings/settingsStore';
+
+/** Everything that touches the device or the network. An entry point passes it to AppRoot. */
+export interface Services {
+  database: Database;
+  settingsStore: SettingsStore;
+  deviceStatus: DeviceStatus;
+  photoStorage: PhotoStorage;
+}
