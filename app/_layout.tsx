@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { AppProviders } from '@/components/shell/AppProviders';
+import { RootStack } from '@/components/shell/RootStack';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+/** Puts Projects under any screen that a deep link opens, so that Back leads home. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,87 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Thumbnail } from '@/components/photos/Thumbnail';
+import { ChoiceRow } from '@/components/ui/ListRow';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/sheet/Sheet';
+import { SheetBody } from '@/components/ui/sheet/SheetBody';
+import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
+import { useProjects } from '@/hooks/journalQueries';
+import { getInitial } from '@/utils/text';
+
+interface ProjectChoicesProps {
+  selectedProjectId: string | undefined;
+  onSelectProject: (projectId: string) => void;
+  /** Adds an "All projects" choice, which is checked while no project is selected. */
+  onSelectAll?: () => void;
+}
+
+function ProjectChoices({
+  selectedProjectId,
+  onSelectProject,
+  onSelectAll,
+}: ProjectChoicesProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryContent query={useProjects()}>
+      {(projects) => (
+        <RowGroup>
+          {onSelectAll && (
+            <ChoiceRow
+              role="radio"
+              icon="albums-outline"
+              title={t('common.allProjects')}
+              value={t('common.entryCount', {
+                count: sumBy(projects, (project) => project.entryCount),
+              })}
+              isChecked={selectedProjectId === undefined}
+              onPress={onSelectAll}
+            />
+          )}
+          {projects.map((project) => (
+            <ChoiceRow
+              key={project.id}
+              role="radio"
+              leading={
+                <Thumbnail
+                  photoId={project.displayedCoverPhotoId}
+                  monogram={getInitial(project.name)}
+                  size={40}
+                />
+              }
+              title={project.name}
+              value={t('common.entryCount', { count: project.entryCount })}
+              isChecked={project.id === selectedProjectId}
+              onPress={() => onSelectProject(project.id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </QueryContent>
+  );
+}
+
+interface ProjectPickerSheetProps extends ProjectChoicesProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+export function ProjectPickerSheet({
+  isOpen,
+  title,
+  onClose,
+  ...choicesProps
+}: ProjectPickerSheetProps): ReactNode {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose}>
+      <SheetHeader title={title} />
+      <SheetBody>
+        <ProjectChoices {...choicesProps} />
+      </SheetBody>
+    </Sheet>
+  );
+}

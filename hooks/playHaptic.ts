@@ -1,0 +1,14 @@
+import * as Haptics from 'expo-haptics';
+
+const HAPTIC_EFFECTS = {
+  selection: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export function playHaptic(effect: keyof typeof HAPTIC_EFFECTS): void {
+  // A device without a vibration motor may reject, which needs no handling.
+  HAPTIC_EFFECTS[effect]().catch(() => undefined);
+}

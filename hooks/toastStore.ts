@@ -1,0 +1,33 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+import { i18n } from '@/locales/i18n';
+import { getErrorCode } from '@/models/errors';
+
+import { playHaptic } from './playHaptic';
+
+export interface Toast {
+  message: string;
+  tone?: 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+export function getErrorMessage(error: unknown): string {
+  return i18n.t(`errors.${getErrorCode(error)}`);
+}
+
+export function showErrorToast(error: unknown): void {
+  playHaptic('error');
+  showToast({ message: getErrorMessage(error), tone: 'error' });
+}

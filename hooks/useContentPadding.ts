@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/constants/theme';
+
+interface ContentPadding {
+  paddingHorizontal: number;
+  paddingBottom: number;
+}
+
+/** Centres content of at most `maxWidth` in the window, clear of the insets and the action bar. */
+export function useContentPadding(maxWidth: number = sizes.contentWidth): ContentPadding {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const margin = spacing.lg + Math.max(insets.left, insets.right);
+  return {
+    paddingHorizontal: Math.max(margin, (width - maxWidth) / 2),
+    paddingBottom: insets.bottom + sizes.actionBarClearance,
+  };
+}

@@ -1,0 +1,15 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Database } from '@/services/database/database';
+
+import { useServices } from './useServices';
+
+/** A database query that runs again whenever any record changes, locally or through a merge. */
+export function useRecordQuery<Data>(
+  key: readonly unknown[],
+  readData: (database: Database) => Promise<Data>,
+  options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
+): UseQueryResult<Data> {
+  const { database } = useServices();
+  return useQuery({ ...options, queryKey: ['records', ...key], queryFn: () => readData(database) });
+}

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createDatabase } from '@/services/database/database';
+import { createPhotoStorage } from '@/services/photos/photoStorage';
+import type { Services } from '@/services/services';
+import { createSettingsStore } from '@/services/settings/settingsStore';
+
+import { createDeviceStatus } from './createDeviceStatus';
+import { openSqliteConnection } from './openSqliteConnection';
+import { createPhotoDirectory } from './photos/createPhotoDirectory';
+import { imageEncoder } from './photos/imageEncoder';
+
+export function createPlatformServices(): Services {
+  return {
+    database: createDatabase(() => openSqliteConnection('benchlight.db')),
+    settingsStore: createSettingsStore(AsyncStorage, 'settings'),
+    deviceStatus: createDeviceStatus(),
+    photoStorage: createPhotoStorage(createPhotoDirectory('photos'), imageEncoder),
+  };
+}
