@@ -1,0 +1,18 @@
+const path = require('node:path');
+
+const { getConfig } = require('expo/config');
+
+const { exp } = getConfig(path.dirname(__dirname), { skipPlugins: true });
+const { name, slug, scheme, version, extra, userInterfaceStyle } = exp;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  extra,
+  userInterfaceStyle,
+  ios: { bundleIdentifier: exp.ios.bundleIdentifier },
+  android: { package: exp.android.package },
+  platforms: ['ios', 'android', 'web'],
+};

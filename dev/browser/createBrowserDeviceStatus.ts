@@ -1,0 +1,20 @@
+import type { DeviceState, DeviceStatus } from '@/services/deviceStatus';
+import { createStore } from 'zustand/vanilla';
+
+export function createBrowserDeviceStatus(): DeviceStatus {
+  const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
+  const getState = (): DeviceState => ({
+    isForeground: !document.hidden,
+    isOnline: navigator.onLine,
+    isLowPower: false,
+    isReducedMotion: reducedMotionQuery.matches,
+  });
+
+  const store = createStore(getState);
+  const refreshState = (): void => store.setState(getState);
+  reducedMotionQuery.addEventListener('change', refreshState);
+  document.addEventListener('visibilitychange', refreshState);
+  addEventListener('online', refreshState);
+  addEventListener('offline', refreshState);
+  return store;
+}

@@ -1,0 +1,41 @@
+import { AppRoot } from '@/AppRoot';
+import { THEME_IDS } from '@/models/theme';
+import { router } from 'expo-router';
+import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
+
+import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import { openBrowserPhotoDirectory } from './browser/openBrowserPhotoDirectory';
+import { createDevServices } from './createDevServices';
+import { devOptions, getLaunchParameter } from './devOptions';
+import { createPhotoDirectory } from './platformComponents/photos/createPhotoDirectory';
+import { platformComponents } from './platformComponents/platformComponents';
+import { registerDevMenu } from './registerDevMenu';
+import { seedScenario, selectScenario } from './scenarios';
+
+const isBrowser = Platform.OS === 'web';
+
+// For Playwright, which changes screens without reloading the page.
+Object.assign(globalThis, { pushRoute: router.push });
+
+export async function createDevApp(): Promise<ComponentType> {
+  const scenarioName = await selectScenario();
+  const openPhotoDirectory = isBrowser ? openBrowserPhotoDirectory : createPhotoDirectory;
+  const photoDirectory = await openPhotoDirectory(`${scenarioName}-photos`);
+  const services = createDevServices(scenarioName, photoDirectory);
+  const components = isBrowser
+    ? { ...platformComponents, DatePicker: BrowserDatePicker }
+    : platformComponents;
+
+  await services.settingsStore.loadSettings();
+  const themeId = getLaunchParameter('theme', THEME_IDS);
+  if (themeId) await services.settingsStore.updateSettings({ themeId });
+  if (devOptions.getState().database === 'working') {
+    await seedScenario(scenarioName, services, photoDirectory);
+  }
+  if (!isBrowser) await registerDevMenu();
+
+  return function DevApp() {
+    return <AppRoot services={services} components={components} />;
+  };
+}

@@ -1,0 +1,39 @@
+import { createDatabase } from '@/services/database/database';
+import { createPhotoStorage, type PhotoDirectory } from '@/services/photos/photoStorage';
+import type { Services } from '@/services/services';
+import { createSettingsStore } from '@/services/settings/settingsStore';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+import { createDevDeviceStatus } from './createDevDeviceStatus';
+import { devOptions } from './devOptions';
+import { openSqliteConnection } from './platformComponents/openSqliteConnection';
+import { imageEncoder } from './platformComponents/photos/imageEncoder';
+import type { ScenarioName } from './scenarios';
+
+const isBrowser = Platform.OS === 'web';
+
+/** Each scenario has its own database, settings and photos. */
+export function createDevServices(
+  scenarioName: ScenarioName,
+  photoDirectory: PhotoDirectory,
+): Services {
+  const database = createDatabase(() =>
+    devOptions.getState().database === 'failing'
+      ? Promise.reject(new Error('The dev option database is "failing"'))
+      : openSqliteConnection(`${scenarioName}.db`),
+  );
+  const settingsStore = createSettingsStore(AsyncStorage, `${scenarioName}.settings`);
+  const deviceStatus = createDevDeviceStatus();
+  const photoStorage = createPhotoStorage(
+    photoDirectory,
+    isBrowser ? { ...imageEncoder, deleteTemporaryFile: URL.revokeObjectURL } : imageEncoder,
+  );
+
+  return {
+    database,
+    settingsStore,
+    deviceStatus,
+    photoStorage,
+  };
+}

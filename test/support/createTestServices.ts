@@ -1,0 +1,26 @@
+import { createStore } from 'zustand/vanilla';
+
+import { DEFAULT_DEVICE_STATE } from '@/services/deviceStatus';
+import { createSettingsStore } from '@/services/settings/settingsStore';
+
+import { createTestDatabase } from './createTestDatabase';
+import { createMemoryPhotoStorage } from './fakes/memoryPhotoStorage';
+import { createMemoryStorage } from './fakes/memoryStorage';
+
+/** One fresh device on the free tier. Change its state with `deviceStatus.setState`. */
+export function createTestServices(overrides = {}) {
+  const deviceStatus = createStore(() => DEFAULT_DEVICE_STATE);
+  return {
+    database: createTestDatabase(),
+    settingsStore: createSettingsStore(createMemoryStorage(), 'settings'),
+    deviceStatus,
+    photoStorage: createMemoryPhotoStorage(),
+    ...overrides,
+  };
+}
+
+export async function createProTestServices(overrides = {}) {
+  const services = createTestServices(overrides);
+  await services.settingsStore.updateSettings({ isPro: true });
+  return services;
+}

@@ -1,0 +1,6 @@
+import { View } from 'react-native';
+
+/** Confirm it with `fireEvent(screen.getByTestId('date-picker'), 'confirm', date)`. */
+export function FakeDatePicker(props) {
+  return <View testID="date-picker" {...props} />;
+}
