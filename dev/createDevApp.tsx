@@ -1,5 +1,7 @@
 import { AppRoot } from '@/AppRoot';
 import { THEME_IDS } from '@/models/theme';
+import { createPhotoDirectory } from '@/platform/photos/createPhotoDirectory';
+import { platformComponents } from '@/platform/platformComponents';
 import { router } from 'expo-router';
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
@@ -8,8 +10,6 @@ import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { openBrowserPhotoDirectory } from './browser/openBrowserPhotoDirectory';
 import { createDevServices } from './createDevServices';
 import { devOptions, getLaunchParameter } from './devOptions';
-import { createPhotoDirectory } from './platformComponents/photos/createPhotoDirectory';
-import { platformComponents } from './platformComponents/platformComponents';
 import { registerDevMenu } from './registerDevMenu';
 import { seedScenario, selectScenario } from './scenarios';
 

@@ -1,10 +1,10 @@
+import { createDeviceStatus } from '@/platform/createDeviceStatus';
 import type { DeviceState, DeviceStatus } from '@/services/deviceStatus';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { createBrowserDeviceStatus } from './browser/createBrowserDeviceStatus';
 import { devOptions } from './devOptions';
-import { createDeviceStatus } from './platformComponents/createDeviceStatus';
 
 /** Returns the device's status with the `network` and `power` dev options applied. */
 export function createDevDeviceStatus(): DeviceStatus {

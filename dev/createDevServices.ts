@@ -1,3 +1,5 @@
+import { openSqliteConnection } from '@/platform/openSqliteConnection';
+import { imageEncoder } from '@/platform/photos/imageEncoder';
 import { createDatabase } from '@/services/database/database';
 import { createPhotoStorage, type PhotoDirectory } from '@/services/photos/photoStorage';
 import type { Services } from '@/services/services';
@@ -7,8 +9,6 @@ import { Platform } from 'react-native';
 
 import { createDevDeviceStatus } from './createDevDeviceStatus';
 import { devOptions } from './devOptions';
-import { openSqliteConnection } from './platformComponents/openSqliteConnection';
-import { imageEncoder } from './platformComponents/photos/imageEncoder';
 import type { ScenarioName } from './scenarios';
 
 const isBrowser = Platform.OS === 'web';
