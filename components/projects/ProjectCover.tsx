@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { PhotoImage } from '@/components/photos/PhotoImage';
+import type { ProjectOverview } from '@/models/project';
+import type { PhotoVariant } from '@/services/photos/photoStorage';
+
+import { BlueprintGrid } from './BlueprintGrid';
+import { CoverMonogram } from './CoverMonogram';
+
+interface ProjectCoverProps {
+  project: Pick<ProjectOverview, 'name' | 'displayedCoverPhotoId'>;
+  /** Defaults to the thumbnail. */
+  variant?: PhotoVariant;
+  /** Must give the frame a size. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Decorative: the project's cover photo, or its initial when it has no photo. */
+export function ProjectCover({ project, variant, style }: ProjectCoverProps): ReactNode {
+  if (project.displayedCoverPhotoId) {
+    return <PhotoImage photoId={project.displayedCoverPhotoId} variant={variant} style={style} />;
+  }
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <BlueprintGrid />
+      <CoverMonogram name={project.name} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+});
