@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppVersion } from '@/components/settings/AppVersion';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { Section } from '@/components/ui/Section';
+import { spacing } from '@/constants/theme';
+import { paths } from '@/utils/routes';
+
+export default function SettingsRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.settings')} />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <Section label={t('settings.about')}>
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('privacy.title')}
+            subtitle={t('privacy.summary')}
+            onPress={() => router.push(paths.privacy)}
+          />
+        </Section>
+        <AppVersion />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.xl, paddingTop: spacing.xs } });
