@@ -1,0 +1,107 @@
+// Shared uniforms and functions. They are prepended to every scene shader.
+//
+// Conventions:
+//   position    Fragment coordinate in dp. The origin is top left and y increases downward.
+//   point       Coordinate in the local space that the function documents.
+//   unit        Length of one scene unit in dp; see getSceneUnit.
+//   *_CYCLES    Repetitions per loop. Must be integers, or the image jumps when phase wraps.
+//   *_PARALLAX  Limit of a layer's scroll displacement, in dp unless stated otherwise.
+//   draw*       Returns a composited color.
+//   shade*      Returns the color of one object, which the caller adds or blends.
+//   Colors are gamma-encoded sRGB. Arithmetic uses float; half is too coarse for the hashes.
+//
+// A layer that covers part of the canvas is guarded as `isInside ? drawLayer(...) : fallback`.
+// Keep that form: Skia's CPU backend skips the first branch of a conditional expression, but it
+// evaluates the body of an if statement, and the code after an early return, for every pixel.
+
+export const commonSource = `
+uniform float2 resolution;  // Canvas size in dp.
+uniform float phase;  // Loop progress, 0 to 1 over 120 s.
+uniform float scrollOffset;  // Content scroll offset in dp. Any finite value is valid.
+
+const float TAU = 6.2831853;
+const float3 BLACK = float3(0.0);
+
+// Scroll offset in dp at which parallax reaches half of its limit.
+const float PARALLAX_HALF_OFFSET = 600.0;
+
+// Hash key increments. They are multiples of 1/4096, so keys are exact in 32-bit floats and do
+// not depend on how a GPU compiler orders the arithmetic.
+const float4 X_KEY_STRIDES = float4(2531.0, 1423.0, 3001.0, 967.0) / 4096.0;
+const float4 Y_KEY_STRIDES = float4(1697.0, 3559.0, 1109.0, 2647.0) / 4096.0;
+const float HASH_MULTIPLIER = 397.31;
+
+// Wave vectors of sampleWaveNoise. Directions and lengths are irregular to hide repetition.
+const float4 NOISE_X_FREQUENCIES = float4(0.93, -0.52, 0.31, -1.73);
+const float4 NOISE_Y_FREQUENCIES = float4(0.41, 1.13, 1.57, 0.79);
+
+// Returns an angle in radians that completes cycleCount turns per loop.
+float getLoopAngle(float cycleCount) {
+  return phase * (TAU * cycleCount);
+}
+
+float4 getLoopAngles(float4 cycleCounts) {
+  return phase * (TAU * cycleCounts);
+}
+
+// Maps scrollOffset to the range (-1, 1).
+float getParallax() {
+  return scrollOffset / (abs(scrollOffset) + PARALLAX_HALF_OFFSET);
+}
+
+// Returns the length of one scene unit in dp. It is close to the canvas height on phones and
+// tablets, and larger than the height in preview tiles so that details remain visible there.
+float getSceneUnit() {
+  return resolution.y * 0.8 + 170.0;
+}
+
+float sumComponents(float4 values) {
+  return dot(values, float4(1.0));
+}
+
+// Returns four pseudo-random values in [0, 1). Each key must be a multiple of 1/4096.
+float4 hashKeys(float4 keys) {
+  float4 wrapped = fract(keys);
+  return fract(wrapped * wrapped * HASH_MULTIPLIER);
+}
+
+// Returns four pseudo-random values for one integer grid cell. Cell (0, 0) returns zeros.
+float4 hashCell(float2 cell) {
+  return hashKeys(cell.x * X_KEY_STRIDES + cell.y * Y_KEY_STRIDES);
+}
+
+// Returns one pseudo-random value for each of four integer indices.
+float4 hashIndices(float4 indices) {
+  return hashKeys(indices * X_KEY_STRIDES);
+}
+
+// Returns the offset, in cells, of grid from the particle in its cell. random is the cell's hash.
+// The particle is at least extent cells from each border, so neighboring cells need no sampling.
+float2 getParticleOffset(float2 grid, float4 random, float extent) {
+  return fract(grid) - (random.xy * (1.0 - 2.0 * extent) + extent);
+}
+
+// Returns four plane waves in [-1, 1] whose sum is one octave of smooth noise. For offsets, in
+// radians, pass loop angles to animate the noise, or a coarser octave to make it turbulent.
+float4 sampleWaveNoise(float2 point, float4 offsets) {
+  return sin(point.x * NOISE_X_FREQUENCIES + point.y * NOISE_Y_FREQUENCIES + offsets);
+}
+
+// Returns a mountain profile in about [0, 1]: eight triangle waves, one main peak per unit of x.
+float sampleRidge(float x) {
+  const float4 PEAK_FREQUENCIES = float4(0.61, 1.0, 2.37, 4.13);
+  const float4 PEAK_AMPLITUDES = float4(0.72, 0.66, 0.3, 0.16);
+  const float4 DETAIL_FREQUENCIES = float4(7.31, 11.9, 19.7, 33.1);
+  const float4 DETAIL_AMPLITUDES = float4(0.08, 0.05, 0.028, 0.016);
+  return dot(abs(fract(x * PEAK_FREQUENCIES) - 0.5), PEAK_AMPLITUDES) +
+         dot(abs(fract(x * DETAIL_FREQUENCIES) - 0.5), DETAIL_AMPLITUDES);
+}
+
+// Adds a static low-discrepancy dither to prevent banding, and returns an opaque color.
+half4 ditherColor(float3 color, float2 position) {
+  // Cycles per dp. The pattern stays at pixel scale for device pixel ratios from 1 to 3.5.
+  const float2 DITHER_FREQUENCY = float2(4.529, 3.419);
+  const float DITHER_RANGE = 2.0 / 255.0;
+  return half4(color + (fract(dot(position, DITHER_FREQUENCY)) - 0.5) * DITHER_RANGE, 1.0);
+}
+`;
