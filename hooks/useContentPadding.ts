@@ -1,16 +1,17 @@
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
+
+import { usePaneWidth } from './usePaneWidth';
 
 interface ContentPadding {
   paddingHorizontal: number;
   paddingBottom: number;
 }
 
-/** Centres content of at most `maxWidth` in the window, clear of the insets and the action bar. */
+/** Centres content of at most `maxWidth` in the pane, clear of the insets and the action bar. */
 export function useContentPadding(maxWidth: number = sizes.contentWidth): ContentPadding {
-  const { width } = useWindowDimensions();
+  const width = usePaneWidth();
   const insets = useSafeAreaInsets();
   const margin = spacing.lg + Math.max(insets.left, insets.right);
   return {
