@@ -1,6 +1,6 @@
-import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, getTableName, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { chunk } from 'es-toolkit';
+import { chunk, memoize } from 'es-toolkit';
 
 import type { Transaction } from './database';
 
@@ -14,6 +14,19 @@ export function isInList(column: SQLWrapper, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
+const describeTable = memoize((table: SQLiteTable) => {
+  const columns = Object.entries(getTableColumns(table));
+  return {
+    keys: columns.map(([key]) => key),
+    target: `${getTableName(table)} (${columns.map(([, column]) => column.name).join(', ')})`,
+    values: columns.map((_, index) => `value ->> ${index}`).join(', '),
+    assignments: columns
+      .filter(([, column]) => !column.primary)
+      .map(([, column]) => `${column.name} = excluded.${column.name}`)
+      .join(', '),
+  };
+});
+
 /** Inserts `rows`. `onConflict` says what happens to an existing row that has the same key. */
 export async function insertRows<Table extends SQLiteTable>(
   transaction: Transaction,
@@ -21,21 +34,15 @@ export async function insertRows<Table extends SQLiteTable>(
   rows: readonly Table['$inferSelect'][],
   onConflict: 'update' | 'ignore',
 ): Promise<void> {
-  const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => column.name).join(', ');
-  const values = columns.map((_, index) => `value ->> ${index}`).join(', ');
-  const assignments = columns
-    .filter(([, column]) => !column.primary)
-    .map(([, column]) => `${column.name} = excluded.${column.name}`)
-    .join(', ');
-  const conflictAction = onConflict === 'update' ? `update set ${assignments}` : 'nothing';
+  const { keys, target, values, assignments } = describeTable(table);
+  const insertClause = sql.raw(`insert into ${target} select ${values}`);
+  const conflictAction = sql.raw(onConflict === 'update' ? `update set ${assignments}` : 'nothing');
 
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
-    const tuples = batch.map((row) => columns.map(([key]) => row[key]));
+    const tuples = JSON.stringify(batch.map((row) => keys.map((key) => row[key])));
     // SQLite needs the `where` clause to tell the upsert's `on` from that of a join.
-    await transaction.run(sql`
-      insert into ${table} (${sql.raw(names)})
-      select ${sql.raw(values)} from json_each(${JSON.stringify(tuples)}) where true
-      on conflict do ${sql.raw(conflictAction)}`);
+    await transaction.run(
+      sql`${insertClause} from json_each(${tuples}) where true on conflict do ${conflictAction}`,
+    );
   }
 }

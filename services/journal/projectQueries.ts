@@ -73,10 +73,13 @@ export function listActivityDays(database: Database, projectId: string): Promise
       .select({
         localDate: entries.localDate,
         entryCount: count(),
-        storyColor: sql<string | null>`max((
-          select stories.color from entry_stories join stories on stories.id = story_id
-          where entry_id = entries.id and entry_stories.deleted = 0 and stories.deleted = 0
-          order by stories.created_at, stories.id limit 1))`,
+        storyColor: sql<string | null>`(
+          select stories.color from entries as day_entries
+          cross join entry_stories on entry_id = day_entries.id and entry_stories.deleted = 0
+          cross join stories on stories.id = story_id and stories.deleted = 0
+          where day_entries.project_id = ${projectId} and day_entries.deleted = 0
+            and day_entries.local_date = entries.local_date
+          order by day_entries.occurred_at desc, day_entries.id desc, stories.created_at limit 1)`,
       })
       .from(entries)
       .where(and(eq(entries.projectId, projectId), eq(entries.deleted, false)))

@@ -18,9 +18,10 @@ const overviewColumns = {
   createdAt: stories.createdAt,
   projectId: stories.projectId,
   projectName: projects.name,
-  /** One date per tagged entry. `in` collapses duplicate tags. */
+  // One date per tagged entry; `in` collapses duplicate tags. Without `indexed by`, SQLite prefers
+  // the primary key and reads each entry's row.
   taggedDates: sql`(
-    select json_group_array(local_date) from entries
+    select json_group_array(local_date) from entries indexed by entry_dates_by_id
     where deleted = 0
       and id in (select entry_id from entry_stories where story_id = stories.id and deleted = 0))`.mapWith(
     (json: string): LocalDate[] => JSON.parse(json),

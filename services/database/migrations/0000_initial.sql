@@ -56,6 +56,7 @@ CREATE TABLE `entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `entries_by_project` ON `entries` (`project_id`,`deleted`,`local_date`,`occurred_at`,`id`);--> statement-breakpoint
+CREATE INDEX `entry_dates_by_id` ON `entries` (`id`,`deleted`,`local_date`);--> statement-breakpoint
 CREATE INDEX `entries_by_date` ON `entries` (`local_date`,`occurred_at`,`id`,`deleted`,`project_id`);--> statement-breakpoint
 CREATE TABLE `entry_conflicts` (
 	`id` text PRIMARY KEY NOT NULL,

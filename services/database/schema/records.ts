@@ -89,6 +89,7 @@ export const entries = sqliteTable(
   },
   ({ id, projectId, deleted, localDate, occurredAt }) => [
     index('entries_by_project').on(projectId, deleted, localDate, occurredAt, id),
+    index('entry_dates_by_id').on(id, deleted, localDate),
     index('entries_by_date').on(localDate, occurredAt, id, deleted, projectId),
   ],
 );
