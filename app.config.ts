@@ -8,6 +8,8 @@ const applicationId = isDevelopmentVariant
   ? 'app.benchlight.journal.dev'
   : 'app.benchlight.journal';
 
+const ICON_BACKGROUND = '#15100F';
+
 const config: ExpoConfig = {
   name: isDevelopmentVariant ? 'Benchlight Dev' : 'Benchlight',
   slug: 'benchlight',
@@ -26,7 +28,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
-      backgroundColor: '#15100F',
+      backgroundColor: ICON_BACKGROUND,
     },
     predictiveBackGestureEnabled: false,
   },
@@ -37,12 +39,8 @@ const config: ExpoConfig = {
     'expo-sqlite',
     [
       'expo-splash-screen',
-      {
-        image: './assets/splash-light.png',
-        imageWidth: 160,
-        backgroundColor: '#F6F0E6',
-        dark: { image: './assets/splash-dark.png', backgroundColor: '#0A0A0F' },
-      },
+      // One splash for every theme, so that a cold start never shows another theme's background.
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: ICON_BACKGROUND },
     ],
     [
       'expo-image-picker',

@@ -5,8 +5,9 @@ import { createPhotoStorage, type PhotoDirectory } from '@/services/photos/photo
 import type { Services } from '@/services/services';
 import { createSettingsStore } from '@/services/settings/settingsStore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
+import { browserAppearance } from './browser/browserAppearance';
 import { createDevDeviceStatus } from './createDevDeviceStatus';
 import { devOptions } from './devOptions';
 import type { ScenarioName } from './scenarios';
@@ -35,5 +36,6 @@ export function createDevServices(
     settingsStore,
     deviceStatus,
     photoStorage,
+    nativeAppearance: isBrowser ? browserAppearance : Appearance,
   };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 
 import { createDatabase } from '@/services/database/database';
 import { createPhotoStorage } from '@/services/photos/photoStorage';
@@ -16,5 +17,6 @@ export function createPlatformServices(): Services {
     settingsStore: createSettingsStore(AsyncStorage, 'settings'),
     deviceStatus: createDeviceStatus(),
     photoStorage: createPhotoStorage(createPhotoDirectory('photos'), imageEncoder),
+    nativeAppearance: Appearance,
   };
 }

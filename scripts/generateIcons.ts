@@ -2,8 +2,6 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
-import { palettes } from '@/constants/palettes';
-
 import { findChromium } from './findChromium';
 
 const IMAGE_SIZE = 1024;
@@ -17,12 +15,7 @@ const IMAGES = [
   { name: 'icon', svg: icon, scale: 1 },
   { name: 'adaptive-icon', svg: icon.replace(/<rect[^>]*>/, ''), scale: ADAPTIVE_SCALE },
   { name: 'monochrome-icon', svg: logo, scale: 0.44 },
-  { name: 'splash-dark', svg: logo, scale: 0.7 },
-  {
-    name: 'splash-light',
-    svg: logo.replaceAll(palettes.classicDark.accent, palettes.classicLight.accent),
-    scale: 0.7,
-  },
+  { name: 'splash', svg: logo, scale: 0.7 },
 ];
 
 async function generateIcons(): Promise<void> {

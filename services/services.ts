@@ -1,5 +1,6 @@
 import type { Database } from './database/database';
 import type { DeviceStatus } from './deviceStatus';
+import type { NativeAppearance } from './nativeAppearance';
 import type { PhotoStorage } from './photos/photoStorage';
 import type { SettingsStore } from './settings/settingsStore';
 
@@ -9,4 +10,5 @@ export interface Services {
   settingsStore: SettingsStore;
   deviceStatus: DeviceStatus;
   photoStorage: PhotoStorage;
+  nativeAppearance: NativeAppearance;
 }

@@ -15,6 +15,7 @@ export function createTestServices(overrides = {}) {
     settingsStore: createSettingsStore(createMemoryStorage(), 'settings'),
     deviceStatus,
     photoStorage: createMemoryPhotoStorage(),
+    nativeAppearance: { setColorScheme: () => undefined },
     ...overrides,
   };
 }
