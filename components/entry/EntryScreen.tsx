@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useEntryView } from '@/hooks/entry/useEntryView';
+import { navigateBack } from '@/hooks/navigateBack';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { DeleteEntryButton } from './DeleteEntryButton';
+import { EditEntryButton } from './EditEntryButton';
+import { EntryContent } from './EntryContent';
+import { EntryPager } from './EntryPager';
+
+/** Changes the current route, so that Back leaves Entry View after any number of steps. */
+function selectEntry(entryId: string): void {
+  router.setParams({ entryId });
+}
+
+export function EntryScreen({ entryId }: { entryId: string }): ReactNode {
+  const { formatDate, formatTime } = useFormatter();
+  const { query, deleteWithUndo } = useEntryView(entryId, navigateBack);
+
+  return (
+    <Screen>
+      <QueryContent query={query} fallbackHeader={<ScreenHeader />}>
+        {(entry) => (
+          <>
+            <ScreenHeader
+              title={formatDate(entry.localDate, 'longWithWeekday')}
+              subtitle={`${formatTime(entry)} · ${entry.projectName}`}
+              trailing={<DeleteEntryButton entry={entry} onConfirm={deleteWithUndo} />}
+            />
+            <EntryContent entry={entry} />
+            <ActionBar layout="split">
+              <EntryPager entry={entry} onSelectEntry={selectEntry} />
+              <EditEntryButton entryId={entry.id} variant="primary" />
+            </ActionBar>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

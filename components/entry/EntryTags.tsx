@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppPressable } from '@/components/ui/AppPressable';
+import { AppText } from '@/components/ui/AppText';
+import { StoryChip } from '@/components/ui/StoryChip';
+import { sizes, spacing } from '@/constants/theme';
+import type { EntryDetail } from '@/models/entry';
+import { calculateDayNumber } from '@/models/localDate';
+import { getStoryPath } from '@/utils/routes';
+
+/** The line above the note: the entry's chips and its day number. */
+export function EntryTags({ entry }: { entry: EntryDetail }): ReactNode {
+  const { t } = useTranslation();
+  const dayNumber = calculateDayNumber(entry.projectStartDate, entry.localDate);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.chips}>
+        {entry.stories.map((story) => (
+          <AppPressable
+            key={story.id}
+            aria-label={t('entry.openStory', { name: story.name })}
+            onPress={() => router.push(getStoryPath(story.id))}
+            style={styles.item}
+          >
+            <StoryChip story={story} />
+          </AppPressable>
+        ))}
+      </View>
+      {dayNumber !== null && (
+        <View style={styles.item}>
+          <AppText variant="label" color="accent">
+            {t('common.dayNumber', { count: dayNumber })}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingTop: spacing.xs },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  item: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+});

@@ -1,0 +1,77 @@
+import { dropRightWhile } from 'es-toolkit';
+
+import { getBlockText, getDisplayDocument, type Note } from './note';
+import type { BlockNode, InlineNode, ListNode, TextBlockNode } from './richText';
+import { splitInlineContent } from './splitInlineContent';
+import { getWritingDirection, type WritingDirection } from './writingDirection';
+
+export type NoteRowKind = 'title' | 'heading' | 'subheading' | 'paragraph' | 'code';
+
+/** One text view of a note. Lists are flattened into rows, so that any note can be virtualized. */
+export interface NoteRow {
+  kind: NoteRowKind;
+  content: InlineNode[];
+  direction: WritingDirection;
+  /** The number of enclosing lists. */
+  listDepth: number;
+  /** Set on the first row of a list item. */
+  marker: 'bullet' | number | null;
+}
+
+function isCodeBlock(block: BlockNode | undefined): boolean {
+  if (block?.type !== 'paragraph') return false;
+  const textNodes = block.content?.filter((node) => node.type === 'text') ?? [];
+  return (
+    textNodes.length > 0 &&
+    textNodes.every((node) => node.marks?.some((mark) => mark.type === 'code'))
+  );
+}
+
+function getRowKind(block: TextBlockNode): NoteRowKind {
+  if (block.type === 'paragraph') return isCodeBlock(block) ? 'code' : 'paragraph';
+  if (block.attrs.level === 1) return 'title';
+  return block.attrs.level === 2 ? 'heading' : 'subheading';
+}
+
+/** Enter starts a new paragraph in the editor, so adjacent code paragraphs are one listing. */
+function joinCodeBlocks(blocks: readonly BlockNode[]): BlockNode[] {
+  let listing: InlineNode[] = [];
+  return blocks.flatMap((block, index): BlockNode[] => {
+    if (block.type !== 'paragraph' || !block.content || !isCodeBlock(block)) return [block];
+    if (isCodeBlock(blocks[index - 1])) {
+      listing.push({ type: 'hardBreak' }, ...block.content);
+      return [];
+    }
+    listing = [...block.content];
+    return [{ type: 'paragraph', content: listing }];
+  });
+}
+
+function flattenTextBlock(block: TextBlockNode, listDepth: number): NoteRow[] {
+  const kind = getRowKind(block);
+  const direction = getWritingDirection(getBlockText(block));
+  const parts = splitInlineContent(block.content ?? []);
+  return parts.map((content) => ({ kind, content, direction, listDepth, marker: null }));
+}
+
+function flattenList(list: ListNode, listDepth: number): NoteRow[] {
+  return list.content.flatMap((item, itemIndex) => {
+    const marker = list.type === 'bulletList' ? 'bullet' : (list.attrs?.start ?? 1) + itemIndex;
+    const rows = flattenBlocks(item.content, listDepth + 1);
+    return rows.map((row, rowIndex): NoteRow => (rowIndex === 0 ? { ...row, marker } : row));
+  });
+}
+
+function flattenBlocks(blocks: readonly BlockNode[], listDepth: number): NoteRow[] {
+  return joinCodeBlocks(blocks).flatMap((block) =>
+    block.type === 'paragraph' || block.type === 'heading'
+      ? flattenTextBlock(block, listDepth)
+      : flattenList(block, listDepth),
+  );
+}
+
+/** Returns the rows that display `note`, without its trailing empty paragraphs. */
+export function getNoteRows(note: Note): NoteRow[] {
+  const rows = flattenBlocks(getDisplayDocument(note).content, 0);
+  return dropRightWhile(rows, (row) => row.content.length === 0);
+}
