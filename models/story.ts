@@ -1,5 +1,7 @@
+import { minBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { STORY_COLORS } from '@/constants/palettes';
 import { collapseWhitespace, isWithinLength } from '@/utils/text';
 
 import { MAX_STORY_NAME_LENGTH } from './limits';
@@ -20,9 +22,12 @@ export type StoryInput = z.infer<typeof storyInputSchema>;
 
 export type StoryTag = Pick<Story, 'id' | 'name' | 'color'>;
 
-export interface StorySpan {
+export interface DateRange {
   firstDate: LocalDate;
   lastDate: LocalDate;
+}
+
+export interface StorySpan extends DateRange {
   durationDays: number;
 }
 
@@ -56,4 +61,11 @@ export function findStoryByName<Item extends StoryTag>(
 ): Item | undefined {
   const nameKey = getStoryNameKey(name);
   return stories.find((story) => getStoryNameKey(story.name) === nameKey);
+}
+
+/** Returns the color that `stories` use least, so that a new story stands apart. */
+export function suggestStoryColor(stories: StoryTag[]): string {
+  const countUses = (color: string): number =>
+    stories.filter((story) => story.color === color).length;
+  return minBy(STORY_COLORS, countUses);
 }

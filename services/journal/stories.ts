@@ -58,6 +58,14 @@ export async function deleteStory(database: Database, storyId: string): Promise<
   );
 }
 
+/** Reverts `deleteStory`, unless another story has taken the name since. */
+export function restoreStory(database: Database, storyId: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await assertNameAvailable(transaction, await getRecord(transaction, 'story', storyId));
+    await updateRecord(transaction, 'story', storyId, { deleted: false });
+  });
+}
+
 async function selectTaggedEntryIds(session: DatabaseSession, storyId: string): Promise<string[]> {
   const tags = await session
     .select({ entryId: entryStories.entryId })

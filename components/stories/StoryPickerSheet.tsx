@@ -1,0 +1,130 @@
+import { union } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { DiscardChangesSheet } from '@/components/ui/sheet/DiscardChangesSheet';
+import { Sheet } from '@/components/ui/sheet/Sheet';
+import { SheetBody } from '@/components/ui/sheet/SheetBody';
+import { SheetFooter } from '@/components/ui/sheet/SheetFooter';
+import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
+import { radii, spacing } from '@/constants/theme';
+import { useStories } from '@/hooks/journalQueries';
+import { playHaptic } from '@/hooks/playHaptic';
+import { useStoryForm } from '@/hooks/stories/useStoryForm';
+import { useSaveStory } from '@/hooks/stories/useStoryMutations';
+import { findStoryByName, type StoryInput, type StoryTag } from '@/models/story';
+
+import { StoryChoices } from './StoryChoices';
+import { StoryFields } from './StoryFields';
+
+interface StoryPickerProps {
+  projectId: string;
+  selectedStoryIds: readonly string[];
+  onChange: (storyIds: string[]) => void;
+  onClose: () => void;
+}
+
+/** Selects any number of a project's stories, and creates new ones in place. */
+export function StoryPickerSheet({
+  isOpen,
+  ...props
+}: StoryPickerProps & { isOpen: boolean }): ReactNode {
+  return isOpen ? <StoryPicker {...props} /> : null;
+}
+
+function StoryPicker({
+  projectId,
+  selectedStoryIds,
+  onChange,
+  onClose,
+}: StoryPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const storiesQuery = useStories(projectId);
+  const stories = storiesQuery.data ?? [];
+  const form = useStoryForm(stories);
+  const creation = useSaveStory(projectId);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const typedName = useWatch({ control: form.control, name: 'name' }).trim();
+  const matchingStory = findStoryByName(stories, typedName);
+
+  /** Selects the story with the typed name, creating it if the project has none. */
+  function submitName(onSelected?: () => void): void {
+    function selectStory(story: StoryTag): void {
+      onChange(union(selectedStoryIds, [story.id]));
+      form.reset(undefined, { keepDirtyValues: false });
+      onSelected?.();
+    }
+    function submitInput(input: StoryInput): void {
+      if (matchingStory) selectStory(matchingStory);
+      else creation.mutate(input, { onSuccess: selectStory });
+    }
+    void form.handleSubmit(submitInput, () => playHaptic('warning'))();
+  }
+
+  const submitButton = (
+    <Button
+      variant="tonal"
+      label={matchingStory ? t('stories.picker.select') : t('stories.picker.create')}
+      disabled={creation.isPending}
+      onPress={() => submitName()}
+      style={styles.submitButton}
+    />
+  );
+
+  return (
+    <>
+      <Sheet
+        isOpen
+        canSwipeToClose={!typedName}
+        onClose={typedName ? () => setIsConfirmingDiscard(true) : onClose}
+      >
+        <SheetHeader
+          title={t('stories.picker.title')}
+          subtitle={stories.length > 0 ? t('stories.picker.subtitle') : undefined}
+        />
+        <SheetBody>
+          <QueryContent query={storiesQuery}>
+            {() => (
+              <StoryChoices
+                stories={stories}
+                selectedStoryIds={selectedStoryIds}
+                onChange={onChange}
+              />
+            )}
+          </QueryContent>
+        </SheetBody>
+        <Divider />
+        <SheetFooter>
+          <StoryFields
+            control={form.control}
+            label={t('stories.newStory')}
+            trailing={typedName ? submitButton : null}
+            onSubmit={() => {
+              if (typedName) submitName();
+            }}
+          />
+          <Button
+            label={t('common.done')}
+            isLoading={creation.isPending}
+            onPress={() => (typedName ? submitName(onClose) : onClose())}
+          />
+        </SheetFooter>
+      </Sheet>
+      <DiscardChangesSheet
+        isOpen={isConfirmingDiscard}
+        onDiscard={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  submitButton: { marginRight: -spacing.md, borderRadius: radii.thumbnail },
+});
