@@ -1,33 +1,33 @@
-import { and, eq } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
 
-import type { Entry } from '@/models/records';
+import type { Entry, EntryConflict } from '@/models/records';
+import { deriveConflicts, formatRecordKey } from '@/models/recordVersion';
 import type { Transaction } from '@/services/database/database';
-import { findRecord } from '@/services/database/readRecords';
-import { purgedTombstones } from '@/services/database/schema/recordState';
 import { writeRecords } from '@/services/database/writeRecords';
+import { readVersions } from '@/services/merge/readVersions';
 
-/**
- * Stores the note of `loser` as a conflict unless `winner` descends from it or has the same note.
- * Every device derives the same record, and its `updatedAt` of 0 loses to any resolution.
- */
+/** Writes each conflict unless a record or tombstone has its id. Returns the number written. */
+export async function writeNewConflicts(
+  transaction: Transaction,
+  conflicts: readonly EntryConflict[],
+): Promise<number> {
+  const type = 'entryConflict';
+  const knownVersions = await readVersions(
+    transaction,
+    conflicts.map(({ id }) => ({ type, id })),
+  );
+  const newConflicts = uniqBy(conflicts, ({ id }) => id).filter(
+    ({ id }) => !knownVersions.has(formatRecordKey({ type, id })),
+  );
+  await writeRecords(transaction, type, newConflicts);
+  return newConflicts.length;
+}
+
+/** Stores the note of `loser` as a conflict unless `winner` descends from it or has the same note. */
 export async function preserveLosingNote(
   transaction: Transaction,
   winner: Entry,
   loser: Entry,
 ): Promise<void> {
-  const revisionId = loser.revisionIds.at(-1);
-  if (!revisionId || winner.revisionIds.includes(revisionId)) return;
-  if (winner.bodyRich === loser.bodyRich) return;
-
-  if (await findRecord(transaction, 'entryConflict', revisionId)) return;
-  const tombstoneCount = await transaction.$count(
-    purgedTombstones,
-    and(eq(purgedTombstones.type, 'entryConflict'), eq(purgedTombstones.id, revisionId)),
-  );
-  if (tombstoneCount > 0) return;
-
-  const { id: entryId, bodyRich, bodyPlain } = loser;
-  await writeRecords(transaction, 'entryConflict', [
-    { id: revisionId, updatedAt: 0, deleted: false, entryId, bodyRich, bodyPlain },
-  ]);
+  await writeNewConflicts(transaction, deriveConflicts(winner, [loser]));
 }

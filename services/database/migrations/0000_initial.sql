@@ -20,6 +20,12 @@ CREATE TABLE `drafts` (
 	`base` text
 );
 --> statement-breakpoint
+CREATE TABLE `cloud_purge_queue` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);
+--> statement-breakpoint
 CREATE TABLE `deletions` (
 	`type` text NOT NULL,
 	`id` text NOT NULL,
@@ -158,4 +164,29 @@ CREATE TABLE `summaries` (
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `summaries_by_project` ON `summaries` (`project_id`,`target_id`);
+CREATE INDEX `summaries_by_project` ON `summaries` (`project_id`,`target_id`);--> statement-breakpoint
+CREATE TABLE `photo_transfers` (
+	`photo_id` text PRIMARY KEY NOT NULL,
+	`sync_state` text NOT NULL,
+	`first_absent_at` integer,
+	`last_absent_at` integer,
+	FOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `quarantined_records` (
+	`payload` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`orphaned_at` integer,
+	`is_in_cloud` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `quarantined_records_by_key` ON `quarantined_records` (`type`,`id`);--> statement-breakpoint
+CREATE TABLE `sync_checkpoints` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`token` text,
+	`account_id` text,
+	`declined_account_id` text,
+	`is_resync_required` integer DEFAULT false NOT NULL,
+	`last_synced_at` integer
+);

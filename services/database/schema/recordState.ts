@@ -25,3 +25,8 @@ export const purgedTombstones = sqliteTable(
   { ...recordKeyColumns, updatedAt: integer('updated_at').notNull() },
   (table) => [primaryKey({ columns: [table.type, table.id] })],
 );
+
+/** Purged records whose content and files are still to be removed from the cloud. */
+export const cloudPurgeQueue = sqliteTable('cloud_purge_queue', recordKeyColumns, (table) => [
+  primaryKey({ columns: [table.type, table.id] }),
+]);
