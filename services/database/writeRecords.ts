@@ -3,6 +3,7 @@ import { isEqual, partition } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 
 import { type Entry, getNextUpdatedAt, type RecordByType, type RecordType } from '@/models/records';
+import { supersedePurgedTombstones } from '@/services/merge/purgedTombstones';
 
 import { insertRows, isInList } from './bulkStatements';
 import type { Transaction } from './database';
@@ -74,7 +75,8 @@ export async function writeRecords<Type extends RecordType>(
   records: readonly RecordByType[Type][],
 ): Promise<void> {
   const ids = records.map(({ id }) => id);
-  await storeRecords(transaction, type, records);
+  const winningRecords = await supersedePurgedTombstones(transaction, type, records);
+  await storeRecords(transaction, type, winningRecords);
   await enqueueRecords(transaction, type, ids);
 }
 

@@ -13,7 +13,7 @@ const LAST_ACTIVITY_TIME = sql`coalesce(
   (select occurred_at from ${LIVE_ENTRIES} order by local_date desc, occurred_at desc limit 1),
   projects.created_at)`;
 
-const overviewColumns = {
+export const overviewColumns = {
   ...getTableColumns(projects),
   entryCount: sql<number>`(select count(*) from ${LIVE_ENTRIES})`,
   photoCount: sql<number>`(select count(*) from ${LIVE_PHOTOS})`,

@@ -34,6 +34,11 @@ export interface PhotoStorage {
   /** Returns null when the file is not on this device. The URI is valid for this launch only. */
   findPhotoUri: (photoId: string, variant: PhotoVariant) => string | null;
   listPhotoIds: () => Promise<string[]>;
+  /**
+   * Returns whether this launch has stored or looked up the photo. An editor, a restore or a
+   * download may then be about to reference its files.
+   */
+  isPhotoInUse: (photoId: string) => boolean;
   deletePhoto: (photoId: string) => Promise<void>;
   /** Calls `listener` after the files of a photo are stored or deleted. */
   subscribe: (listener: (photoId: string) => void) => Unsubscribe;
@@ -45,12 +50,14 @@ export function getPhotoFileName(photoId: string, variant: PhotoVariant): string
 
 export function createPhotoStorage(directory: PhotoDirectory, encoder: ImageEncoder): PhotoStorage {
   const changes = createEmitter<string>();
+  const usedPhotoIds = new Set<string>();
 
   async function storeResizedFile(
     photoId: string,
     sourceUri: string,
     variant: PhotoVariant,
   ): Promise<ImageSize> {
+    usedPhotoIds.add(photoId);
     const maxEdge = variant === 'full' ? MAX_PHOTO_EDGE : MAX_THUMBNAIL_EDGE;
     const { uri, width, height } = await encoder.encodeJpeg(sourceUri, maxEdge);
     try {
@@ -61,8 +68,10 @@ export function createPhotoStorage(directory: PhotoDirectory, encoder: ImageEnco
     return { width, height };
   }
 
-  const findPhotoUri: PhotoStorage['findPhotoUri'] = (photoId, variant) =>
-    directory.findFileUri(getPhotoFileName(photoId, variant));
+  const findPhotoUri: PhotoStorage['findPhotoUri'] = (photoId, variant) => {
+    usedPhotoIds.add(photoId);
+    return directory.findFileUri(getPhotoFileName(photoId, variant));
+  };
 
   return {
     importPhoto: async (photoId, sourceUri) => {
@@ -83,6 +92,7 @@ export function createPhotoStorage(directory: PhotoDirectory, encoder: ImageEnco
       const fileNames = await directory.listFileNames();
       return uniq(fileNames.map((fileName) => fileName.replace(/\..*$/, '')));
     },
+    isPhotoInUse: (photoId) => usedPhotoIds.has(photoId),
     deletePhoto: async (photoId) => {
       await directory.deleteFile(getPhotoFileName(photoId, 'full'));
       await directory.deleteFile(getPhotoFileName(photoId, 'thumbnail'));
