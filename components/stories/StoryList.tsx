@@ -13,6 +13,7 @@ import { useBarAnimation } from '@/hooks/stories/useBarAnimation';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useFormatter } from '@/hooks/useFormatter';
+import { usePaneWidth } from '@/hooks/usePaneWidth';
 import type { StoryOverview } from '@/models/story';
 import { createStoryListItems, type StoryListItem, type StorySection } from '@/models/storyList';
 
@@ -36,16 +37,14 @@ export function StoryList({ sections, showsProject = false }: StoryListProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const { today } = useFormatter();
-  const window = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const { paddingHorizontal } = useContentPadding();
   const elapsedMs = useBarAnimation();
-  const [listWidth, setListWidth] = useState(0);
   const [editedStory, setEditedStory] = useState<StoryOverview | null>(null);
 
   const margin = paddingHorizontal + CARD_BORDER_WIDTH + STORY_ROW_PADDING;
-  // `listWidth` is 0 before the first layout and while the screen is hidden.
-  const width = (listWidth || window.width) - 2 * margin;
-  const labelWidth = AXIS_LABEL_WIDTH * clamp(window.fontScale, 1, MAX_BAR_FONT_SCALE);
+  const width = usePaneWidth() - 2 * margin;
+  const labelWidth = AXIS_LABEL_WIDTH * clamp(fontScale, 1, MAX_BAR_FONT_SCALE);
   const items = useMemo(
     () =>
       sections.flatMap((section) => createStoryListItems(section, { today, width, labelWidth })),
@@ -114,10 +113,7 @@ export function StoryList({ sections, showsProject = false }: StoryListProps): R
   }
 
   return (
-    <View
-      onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}
-      style={styles.list}
-    >
+    <View style={styles.list}>
       <ScreenList
         data={items}
         keyExtractor={(item) => item.key}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { LabelBacking } from '@/components/ui/LabelBacking';
+import { Statistic } from '@/components/ui/Statistic';
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/theme/useTheme';
+import type { StoryOverview } from '@/models/story';
+import { isWithinLength } from '@/utils/text';
+
+/** A longer name is set in a smaller size. */
+const MAX_DISPLAY_NAME_LENGTH = 16;
+
+export function StoryTitle({ story }: { story: StoryOverview }): ReactNode {
+  // The light accent has too little contrast on the story's gradient.
+  const overlineColor = useTheme().colorScheme === 'light' ? 'textSecondary' : 'accent';
+  return (
+    <LabelBacking>
+      <View style={styles.row}>
+        <View style={styles.names}>
+          <AppText variant="label" color={overlineColor} numberOfLines={1}>
+            {story.projectName}
+          </AppText>
+          <View style={styles.nameLine}>
+            <ColorDot color={story.color} size={12} isOutlined={!story.span} />
+            <AppText
+              role="heading"
+              variant={isWithinLength(story.name, MAX_DISPLAY_NAME_LENGTH) ? 'display' : 'title'}
+              style={styles.name}
+            >
+              {story.name}
+            </AppText>
+          </View>
+        </View>
+        {story.span && (
+          <Statistic
+            count={story.span.durationDays}
+            unit="day"
+            countVariant="displayLarge"
+            unitVariant="bodySmall"
+            unitColor="textSecondary"
+            style={styles.duration}
+          />
+        )}
+      </View>
+    </LabelBacking>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    padding: spacing.xs,
+  },
+  names: { flex: 1, minWidth: 170, gap: spacing.xs },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  duration: { flexDirection: 'row', alignItems: 'baseline' },
+});

@@ -1,0 +1,70 @@
+import { getSampleId } from '@/dev/sample/sampleProject';
+import { captureScreenshot, expect, navigateTo, openApp, test } from '@/e2e/support/preview';
+import { getProjectPath, getStoryPath, paths } from '@/utils/routes';
+
+const LAMP = 'Walnut Desk Lamp';
+const DINGHY = 'Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function scrollDown(page, distance) {
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, distance);
+}
+
+test('story lists', async ({ page }) => {
+  await openApp(page, paths.stories, { scenario: 'sample' });
+  await expect(page.getByRole('heading', { name: 'Recent' })).toBeVisible();
+  await captureScreenshot(page, 'stories/list');
+  await scrollDown(page, 5000);
+  await captureScreenshot(page, 'stories/list-end');
+  await pressButton(page, LAMP);
+  await captureScreenshot(page, 'stories/list-filtered');
+  await navigateTo(page, getStoryPath(getSampleId(LAMP, 'Gift box')));
+  await captureScreenshot(page, 'stories/detail-not-started');
+  await navigateTo(page, getProjectPath(getSampleId(LAMP), 'stories'));
+  await captureScreenshot(page, 'stories/project');
+});
+
+test('story detail and editor', async ({ page }) => {
+  await openApp(page, getStoryPath(getSampleId(LAMP, 'Wiring')), { scenario: 'sample' });
+  await expect(page.getByText('First light')).toBeVisible();
+  await captureScreenshot(page, 'stories/detail');
+  await pressButton(page, 'Edit story');
+  await captureScreenshot(page, 'stories/editor');
+  await pressButton(page, 'Delete story');
+  await captureScreenshot(page, 'stories/editor-delete');
+  await pressButton(page, 'Keep story');
+  await page.getByRole('textbox', { name: 'Name' }).fill('');
+  await pressButton(page, 'Save');
+  await captureScreenshot(page, 'stories/editor-invalid');
+  await page.getByRole('textbox', { name: 'Name' }).fill('design');
+  await pressButton(page, 'Save');
+  await captureScreenshot(page, 'stories/editor-merge');
+  await pressButton(page, 'Merge stories');
+  await expect(page.getByRole('heading', { name: 'Design', exact: true })).toBeVisible();
+  await captureScreenshot(page, 'stories/detail-merged');
+});
+
+test('stories of a three-year project', async ({ page }) => {
+  await openApp(page, paths.stories, { scenario: 'large' });
+  await expect(page.getByRole('heading', { name: 'Recent' })).toBeVisible();
+  await scrollDown(page, 3000);
+  await captureScreenshot(page, 'stories/large-list');
+  await navigateTo(
+    page,
+    getStoryPath(getSampleId(DINGHY, 'Frame 20: lofting, steaming and riveting')),
+  );
+  await captureScreenshot(page, 'stories/large-detail');
+  await navigateTo(page, getProjectPath(getSampleId(DINGHY), 'stories'));
+  await captureScreenshot(page, 'stories/large-project');
+  await scrollDown(page, 2500);
+  await captureScreenshot(page, 'stories/large-project-scrolled');
+});
+
+test('stories without a project', async ({ page }) => {
+  await openApp(page, paths.stories, { scenario: 'empty' });
+  await captureScreenshot(page, 'stories/no-project');
+});
