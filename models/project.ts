@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { collapseWhitespace, isWithinLength } from '@/utils/text';
@@ -42,4 +43,23 @@ export interface ActivityDay {
   entryCount: number;
   /** The color of one story tagged on that date, or null when there is none. */
   storyColor: string | null;
+}
+
+/** Returns the editor's values for `project`. A cover whose photo was deleted counts as unset. */
+export function toProjectInput(project: ProjectOverview): ProjectInput {
+  const { name, description, startDate, coverPhotoId, displayedCoverPhotoId } = project;
+  return {
+    name,
+    description: description ?? '',
+    startDate,
+    coverPhotoId: coverPhotoId === displayedCoverPhotoId ? coverPhotoId : null,
+  };
+}
+
+/** Returns the fields of `input` that differ from `initialInput`. */
+export function getProjectChanges(
+  initialInput: ProjectInput,
+  input: ProjectInput,
+): Partial<ProjectInput> {
+  return pickBy(input, (value, fieldName) => value !== initialInput[fieldName]);
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/sheet/Sheet';
@@ -12,7 +13,7 @@ interface DatePickerSheetProps extends DatePickerProps {
   renderPicker: (selectedDate: Date, onChange: (date: Date) => void) => ReactNode;
 }
 
-/** Hosts an inline picker and holds its selection until Done. */
+/** Hosts an inline picker, which sets its own margins, and holds its selection until Done. */
 export function DatePickerSheet({
   title,
   value,
@@ -25,10 +26,12 @@ export function DatePickerSheet({
   return (
     <Sheet isOpen onClose={onCancel}>
       <SheetHeader title={title} />
-      <SheetBody>{renderPicker(selectedDate, setSelectedDate)}</SheetBody>
+      <SheetBody style={styles.body}>{renderPicker(selectedDate, setSelectedDate)}</SheetBody>
       <SheetFooter>
         <Button label={t('common.done')} onPress={() => onConfirm(selectedDate)} />
       </SheetFooter>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ body: { paddingHorizontal: 0 } });

@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
+import { SceneCover } from '@/components/themes/SceneCover';
+import { useTheme } from '@/hooks/theme/useTheme';
 import type { ProjectOverview } from '@/models/project';
 import type { PhotoVariant } from '@/services/photos/photoStorage';
 
 import { BlueprintGrid } from './BlueprintGrid';
 import { CoverMonogram } from './CoverMonogram';
+
+/** For a cover that spans the content width. */
+export const WIDE_COVER_ASPECT_RATIO = 1.9;
 
 interface ProjectCoverProps {
   project: Pick<ProjectOverview, 'name' | 'displayedCoverPhotoId'>;
@@ -18,12 +23,13 @@ interface ProjectCoverProps {
 
 /** Decorative: the project's cover photo, or its initial when it has no photo. */
 export function ProjectCover({ project, variant, style }: ProjectCoverProps): ReactNode {
+  const { isAnimated } = useTheme();
   if (project.displayedCoverPhotoId) {
     return <PhotoImage photoId={project.displayedCoverPhotoId} variant={variant} style={style} />;
   }
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <BlueprintGrid />
+      {isAnimated ? <SceneCover style={StyleSheet.absoluteFill} /> : <BlueprintGrid />}
       <CoverMonogram name={project.name} />
     </View>
   );

@@ -15,6 +15,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactNode {
         <input
           aria-label={props.title}
           type={hasTime ? 'datetime-local' : 'date'}
+          max={hasTime ? '9999-12-31T23:59' : '9999-12-31'}
           defaultValue={lightFormat(selectedDate, hasTime ? "yyyy-MM-dd'T'HH:mm" : 'yyyy-MM-dd')}
           onChange={(event) => {
             const date = parseISO(event.target.value);
@@ -22,7 +23,9 @@ export function BrowserDatePicker(props: DatePickerProps): ReactNode {
           }}
           style={{
             colorScheme,
+            marginInline: spacing.xl,
             padding: spacing.lg,
+            outlineColor: palette.accent,
             border: `1px solid ${palette.border}`,
             borderRadius: radii.input,
             background: palette.surface,

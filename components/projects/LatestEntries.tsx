@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EntryRow } from '@/components/ui/EntryRow';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useEntries } from '@/hooks/journalQueries';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { EntryListItem } from '@/models/entry';
+import { getEntryPath } from '@/utils/routes';
+
+const ENTRY_COUNT = 3;
+
+export function LatestEntries({ projectId }: { projectId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatter();
+  const entriesQuery = useEntries({ projectId, limit: ENTRY_COUNT });
+
+  function formatCaption({ stories, localDate }: EntryListItem): string {
+    const storyNames = stories.map((story) => story.name).join(', ');
+    return [storyNames, formatRelativeDate(localDate, 'short')].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <View>
+      <SectionLabel label={t('projects.latestEntries')} />
+      <QueryContent query={entriesQuery}>
+        {(entries) => (
+          <RowGroup>
+            {entries.map((entry) => (
+              <EntryRow
+                key={entry.id}
+                entry={entry}
+                caption={formatCaption(entry)}
+                onPress={() => router.push(getEntryPath(entry.id))}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryContent>
+    </View>
+  );
+}
