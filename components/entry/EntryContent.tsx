@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { ConflictNotice } from '@/components/conflicts/ConflictNotice';
 import { NoteRowView } from '@/components/note/NoteRowView';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { spacing } from '@/constants/theme';
@@ -42,6 +43,7 @@ export function EntryContent({ entry, contentContainerStyle }: EntryContentProps
       ListHeaderComponent={
         <>
           <View style={styles.header}>
+            <ConflictNotice entry={entry} />
             <DraftNotice entry={entry} />
             <EntryGallery entry={entry} />
           </View>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes } from '@/constants/theme';
+import { usePaneWidth } from '@/hooks/usePaneWidth';
 import type { EntryDetail } from '@/models/entry';
 import { getGalleryRows, getSinglePhotoAspectRatio } from '@/models/galleryLayout';
 
@@ -10,7 +11,7 @@ import { GalleryTile } from './GalleryTile';
 const TILE_GAP = 3;
 
 export function EntryGallery({ entry }: { entry: EntryDetail }): ReactNode {
-  const variant = useWindowDimensions().width > sizes.contentWidth ? 'wide' : 'stacked';
+  const variant = usePaneWidth() > sizes.contentWidth ? 'wide' : 'stacked';
   const [firstPhoto] = entry.photos;
   if (!firstPhoto) return null;
 
