@@ -42,6 +42,7 @@ module.exports = defineConfig([
   prettierConfig,
   {
     rules: {
+      'object-shorthand': 'error',
       'import/order': [
         'error',
         {

@@ -7,6 +7,7 @@ import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import { BrowserEditorView } from './browser/BrowserEditorView';
 import { openBrowserPhotoDirectory } from './browser/openBrowserPhotoDirectory';
 import { createDevServices } from './createDevServices';
 import { devOptions, getLaunchParameter } from './devOptions';
@@ -24,7 +25,7 @@ export async function createDevApp(): Promise<ComponentType> {
   const photoDirectory = await openPhotoDirectory(`${scenarioName}-photos`);
   const services = createDevServices(scenarioName, photoDirectory);
   const components = isBrowser
-    ? { ...platformComponents, DatePicker: BrowserDatePicker }
+    ? { EditorView: BrowserEditorView, DatePicker: BrowserDatePicker }
     : platformComponents;
 
   await services.settingsStore.loadSettings();

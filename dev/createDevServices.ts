@@ -1,3 +1,4 @@
+import { assetReader } from '@/platform/editor/assetReader';
 import { openSqliteConnection } from '@/platform/openSqliteConnection';
 import { imageEncoder } from '@/platform/photos/imageEncoder';
 import { createDatabase } from '@/services/database/database';
@@ -8,7 +9,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Appearance, Platform } from 'react-native';
 
 import { browserAppearance } from './browser/browserAppearance';
+import { browserAssetReader } from './browser/browserAssetReader';
 import { createDevDeviceStatus } from './createDevDeviceStatus';
+import { createDevPhotoPicker } from './createDevPhotoPicker';
 import { devOptions } from './devOptions';
 import type { ScenarioName } from './scenarios';
 
@@ -37,5 +40,7 @@ export function createDevServices(
     deviceStatus,
     photoStorage,
     nativeAppearance: isBrowser ? browserAppearance : Appearance,
+    photoPicker: createDevPhotoPicker(),
+    assetReader: isBrowser ? browserAssetReader : assetReader,
   };
 }

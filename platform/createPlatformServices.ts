@@ -7,9 +7,11 @@ import type { Services } from '@/services/services';
 import { createSettingsStore } from '@/services/settings/settingsStore';
 
 import { createDeviceStatus } from './createDeviceStatus';
+import { assetReader } from './editor/assetReader';
 import { openSqliteConnection } from './openSqliteConnection';
 import { createPhotoDirectory } from './photos/createPhotoDirectory';
 import { imageEncoder } from './photos/imageEncoder';
+import { photoPicker } from './photos/photoPicker';
 
 export function createPlatformServices(): Services {
   return {
@@ -18,5 +20,7 @@ export function createPlatformServices(): Services {
     deviceStatus: createDeviceStatus(),
     photoStorage: createPhotoStorage(createPhotoDirectory('photos'), imageEncoder),
     nativeAppearance: Appearance,
+    photoPicker,
+    assetReader,
   };
 }

@@ -1,6 +1,8 @@
+import type { AssetReader } from './assetReader';
 import type { Database } from './database/database';
 import type { DeviceStatus } from './deviceStatus';
 import type { NativeAppearance } from './nativeAppearance';
+import type { PhotoPicker } from './photos/photoPicker';
 import type { PhotoStorage } from './photos/photoStorage';
 import type { SettingsStore } from './settings/settingsStore';
 
@@ -11,4 +13,6 @@ export interface Services {
   deviceStatus: DeviceStatus;
   photoStorage: PhotoStorage;
   nativeAppearance: NativeAppearance;
+  photoPicker: PhotoPicker;
+  assetReader: AssetReader;
 }

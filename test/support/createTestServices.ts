@@ -4,6 +4,7 @@ import { DEFAULT_DEVICE_STATE } from '@/services/deviceStatus';
 import { createSettingsStore } from '@/services/settings/settingsStore';
 
 import { createTestDatabase } from './createTestDatabase';
+import { createFakePhotoPicker } from './fakes/fakePhotoPicker';
 import { createMemoryPhotoStorage } from './fakes/memoryPhotoStorage';
 import { createMemoryStorage } from './fakes/memoryStorage';
 
@@ -16,6 +17,8 @@ export function createTestServices(overrides = {}) {
     deviceStatus,
     photoStorage: createMemoryPhotoStorage(),
     nativeAppearance: { setColorScheme: () => undefined },
+    photoPicker: createFakePhotoPicker(),
+    assetReader: { readBase64: async () => '' },
     ...overrides,
   };
 }
