@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useFormatter } from '@/hooks/useFormatter';
 import { calculateDayNumber, type LocalDate } from '@/models/localDate';
 
+import { DayNumber } from './DayNumber';
 import { TimelineRow } from './TimelineRow';
 
 interface DateHeaderProps {
@@ -18,7 +18,6 @@ interface DateHeaderProps {
 }
 
 export function DateHeader({ localDate, projectStartDate, isFirst }: DateHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const { formatDate, formatRelativeDate } = useFormatter();
   const styles = useStyles();
   const title = formatRelativeDate(localDate, 'long');
@@ -36,9 +35,7 @@ export function DateHeader({ localDate, projectStartDate, isFirst }: DateHeaderP
         </LabelBacking>
         {dayNumber !== null && (
           <LabelBacking>
-            <AppText variant="label" color="accent">
-              {t('common.dayNumber', { count: dayNumber })}
-            </AppText>
+            <DayNumber dayNumber={dayNumber} />
           </LabelBacking>
         )}
       </View>

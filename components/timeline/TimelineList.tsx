@@ -1,16 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import type { ViewStyle } from 'react-native';
 
+import { LoadingState } from '@/components/ui/LoadingState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenList } from '@/components/ui/ScreenList';
+import { openEntry } from '@/hooks/openEntry';
 import { useEntryWindow } from '@/hooks/useEntryWindow';
 import { useScrollOffset } from '@/hooks/useScreenScroll';
 import type { Draft } from '@/models/draft';
 import type { EntryCursor, EntryListItem, EntryOrder } from '@/models/entry';
 import type { EntryFilter } from '@/services/journal/entryQueries';
-import { getEntryPath } from '@/utils/routes';
 
 import { DraftRow } from './DraftRow';
 import { TimelineItem } from './TimelineItem';
@@ -39,10 +39,6 @@ interface TimelineListProps extends TimelineProps {
   initialEntry: EntryCursor | null;
 }
 
-function openEntry(entryId: string): void {
-  router.push(getEntryPath(entryId));
-}
-
 export function TimelineList({
   filter,
   order,
@@ -62,10 +58,19 @@ export function TimelineList({
   // A new list starts at offset 0 without a scroll event.
   useEffect(() => scrollOffset.set(0), [scrollOffset]);
 
-  function scrollToInitialEntry(): void {
-    const index = entries.findIndex(({ id }) => id === initialEntry?.id);
-    if (index > 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  function revealEntry(entryId: string | undefined, animated: boolean): void {
+    const list = listRef.current;
+    const index = entries.findIndex(({ id }) => id === entryId);
+    if (!list || index < 0) return;
+    if (index === 0 && !previous) list.scrollToOffset({ offset: 0, animated });
+    else void list.scrollToIndex({ index, viewPosition: 0.5, animated });
   }
+
+  const revealSelection = useEffectEvent(() => revealEntry(selectedEntryId, true));
+  useEffect(() => revealSelection(), [selectedEntryId]);
+
+  // `onLoad` fires once, so a list that scrolls on load must mount with its entries.
+  if (initialEntry && query.isPending) return <LoadingState />;
 
   return (
     <ScreenList
@@ -94,7 +99,7 @@ export function TimelineList({
         </>
       }
       ListEmptyComponent={<QueryContent query={query}>{() => emptyElement}</QueryContent>}
-      onLoad={scrollToInitialEntry}
+      onLoad={() => revealEntry(initialEntry?.id, false)}
       onStartReached={loadPreviousPage}
       onStartReachedThreshold={PAGING_THRESHOLD}
       onEndReached={loadNextPage}

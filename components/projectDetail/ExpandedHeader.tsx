@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+
+import { sizes, spacing } from '@/constants/theme';
+import { type CollapsingHeader, EXPANDED_FADE_RANGE } from '@/hooks/useCollapsingHeader';
+import { useContentPadding } from '@/hooks/useContentPadding';
+import type { ProjectOverview } from '@/models/project';
+
+import { CoverBanner } from './CoverBanner';
+import { StatisticsCard } from './StatisticsCard';
+
+interface ExpandedHeaderProps {
+  project: ProjectOverview;
+  header: CollapsingHeader;
+}
+
+/** The cover and statistics. They are list content, so a drag that starts on them scrolls. */
+export function ExpandedHeader({ project, header }: ExpandedHeaderProps): ReactNode {
+  const { expansion, isCollapsed, collapsedHeight, setExpandedHeight } = header;
+  const { paddingHorizontal } = useContentPadding();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(expansion.get(), EXPANDED_FADE_RANGE, [0, 1], 'clamp'),
+  }));
+
+  return (
+    <Animated.View
+      aria-hidden={isCollapsed}
+      onLayout={({ nativeEvent }) => setExpandedHeight(nativeEvent.layout.height)}
+      style={[styles.header, { marginHorizontal: -paddingHorizontal }, fadeStyle]}
+    >
+      <CoverBanner project={project} barHeight={collapsedHeight} />
+      <View style={[styles.statisticsRow, { paddingHorizontal }]}>
+        <StatisticsCard project={project} />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin leaves room for the tab bar, which overlays the list.
+  header: { marginBottom: sizes.touchTarget + spacing.sm },
+  statisticsRow: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Timeline } from '@/components/timeline/Timeline';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { NewEntryButton } from '@/components/ui/NewEntryButton';
+import { useDrafts } from '@/hooks/journalQueries';
+import type { CollapsingHeader } from '@/hooks/useCollapsingHeader';
+import { useSettings } from '@/hooks/useSettings';
+import type { ProjectOverview } from '@/models/project';
+
+import { ExpandedHeader } from './ExpandedHeader';
+import { FirstEntryBar } from './FirstEntryBar';
+import { HeaderClip } from './HeaderClip';
+
+interface TimelineTabProps {
+  project: ProjectOverview;
+  header: CollapsingHeader;
+  selectedEntryId: string | undefined;
+  onPressEntry: (entryId: string) => void;
+}
+
+export function TimelineTab({ project, header, selectedEntryId, onPressEntry }: TimelineTabProps): ReactNode {
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const order = useSettings((settings) => settings.timelineOrder);
+  const { data: drafts } = useDrafts(project.id);
+  const hasEntries = project.entryCount > 0;
+  // A short timeline can still scroll far enough to collapse the header completely.
+  const minHeight = window.height + header.expandedHeight - header.collapsedHeight;
+
+  return (
+    <>
+      <HeaderClip header={header}>
+        <Timeline
+          filter={{ projectId: project.id }}
+          order={order}
+          header={<ExpandedHeader project={project} header={header} />}
+          emptyElement={
+            <EmptyState
+              icon="create-outline"
+              title={t('projectDetail.emptyTimeline.title')}
+              message={t('projectDetail.emptyTimeline.message')}
+            />
+          }
+          drafts={drafts}
+          selectedEntryId={selectedEntryId}
+          onPressEntry={onPressEntry}
+          contentContainerStyle={hasEntries ? { minHeight } : { paddingBottom: 0 }}
+        />
+      </HeaderClip>
+      {hasEntries ? (
+        <ActionBar layout="end">
+          <NewEntryButton projectId={project.id} />
+        </ActionBar>
+      ) : (
+        <FirstEntryBar projectId={project.id} />
+      )}
+    </>
+  );
+}
