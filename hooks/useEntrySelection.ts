@@ -14,7 +14,11 @@ export function useEntrySelection(projectId: string): EntrySelection {
   const order = useSettings((settings) => settings.timelineOrder);
   const [requestedId, setRequestedId] = useState<string | null>(null);
   const firstEntries = useEntries({ projectId, order, limit: 1 }).data;
-  const requestedEntries = useEntries({ projectId, entryIds: requestedId ? [requestedId] : [], limit: 1 }).data;
+  const requestedEntries = useEntries({
+    projectId,
+    entryIds: requestedId ? [requestedId] : [],
+    limit: 1,
+  }).data;
   useNewEntryEffect({ projectId }, (entry) => setRequestedId(entry.id));
 
   const isRequestedMissing = requestedEntries?.length === 0;

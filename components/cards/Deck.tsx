@@ -27,7 +27,13 @@ interface DeckProps {
   onPressEntry: (entryId: string) => void;
 }
 
-export function Deck({ page, index, cardCount, onChangeIndex, onPressEntry }: DeckProps): ReactNode {
+export function Deck({
+  page,
+  index,
+  cardCount,
+  onChangeIndex,
+  onPressEntry,
+}: DeckProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [height, setHeight] = useState(MAX_CARD_HEIGHT);
   const deckWidth = usePaneWidth();

@@ -9,7 +9,10 @@ interface DeckCaptionProps {
 }
 
 /** The note below a card's photos. */
-export function DeckCaption({ excerpt: { title, preview }, isCompact }: DeckCaptionProps): ReactNode {
+export function DeckCaption({
+  excerpt: { title, preview },
+  isCompact,
+}: DeckCaptionProps): ReactNode {
   return (
     <>
       {title ? (

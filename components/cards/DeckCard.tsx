@@ -52,7 +52,11 @@ export function DeckCard({ entry, isCompact, onPress }: DeckCardProps): ReactNod
       <View style={[styles.content, isCompact && styles.compact, isTextOnly && styles.textOnly]}>
         <View style={styles.dateRow}>
           {dayNumber !== null && <DayNumber dayNumber={dayNumber} />}
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {`${formatDate(entry.localDate, isCompact ? 'short' : 'shortWithWeekday')} · ${formatTime(entry)}`}
           </AppText>
         </View>

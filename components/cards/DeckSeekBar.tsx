@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { ActivityChart } from '@/components/timeline/ActivityChart';
 import { AppText } from '@/components/ui/AppText';
-import { MAX_BAR_FONT_SCALE, radii, spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, radii } from '@/constants/theme';
 import { playHaptic } from '@/hooks/playHaptic';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useContentPadding } from '@/hooks/useContentPadding';

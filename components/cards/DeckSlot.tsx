@@ -37,7 +37,13 @@ function calculateFrontX(position: number, layout: DeckLayout): number {
 }
 
 /** Positions one card of the deck. Without children it is a blank card, for a loading entry. */
-export function DeckSlot({ index, isCurrent, position, layout, children }: DeckSlotProps): ReactNode {
+export function DeckSlot({
+  index,
+  isCurrent,
+  position,
+  layout,
+  children,
+}: DeckSlotProps): ReactNode {
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => {
     const distance = index - position.get();

@@ -22,7 +22,11 @@ export function CardsTab({ projectId, onPressEntry }: CardsTabProps): ReactNode 
           <ProjectDeck projectId={projectId} days={days} onPressEntry={onPressEntry} />
         ) : (
           <>
-            <EmptyState icon="albums-outline" title={t('cards.empty.title')} message={t('cards.empty.message')} />
+            <EmptyState
+              icon="albums-outline"
+              title={t('cards.empty.title')}
+              message={t('cards.empty.message')}
+            />
             <FirstEntryBar projectId={projectId} />
           </>
         )

@@ -18,12 +18,26 @@ export function CollapsedTitle({ project }: { project: ProjectOverview }): React
 
   return (
     <View style={styles.row}>
-      <Thumbnail photoId={project.displayedCoverPhotoId} monogram={getInitial(project.name)} size={36} />
+      <Thumbnail
+        photoId={project.displayedCoverPhotoId}
+        monogram={getInitial(project.name)}
+        size={36}
+      />
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {project.name}
         </AppText>
-        <AppText variant="captionSmall" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <AppText
+          variant="captionSmall"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {statistics.join(' · ')}
         </AppText>
       </View>

@@ -8,8 +8,8 @@ import { ProjectCover } from '@/components/projects/ProjectCover';
 import { AppText } from '@/components/ui/AppText';
 import { fixedColors } from '@/constants/palettes';
 import { MAX_BAR_FONT_SCALE, radii, spacing } from '@/constants/theme';
+import { useProjectLabels } from '@/hooks/projects/useProjectLabels';
 import { useContentPadding } from '@/hooks/useContentPadding';
-import { useProjectLabels } from '@/hooks/useProjectLabels';
 import { useScrollOffset } from '@/hooks/useScreenScroll';
 import type { ProjectOverview } from '@/models/project';
 import { applyAlpha } from '@/utils/color';
@@ -33,7 +33,7 @@ interface CoverBannerProps {
 export function CoverBanner({ project, barHeight }: CoverBannerProps): ReactNode {
   const window = useWindowDimensions();
   const scrollOffset = useScrollOffset();
-  const { started } = useProjectLabels(project);
+  const { startLabel } = useProjectLabels(project);
   const paddingHorizontal = useContentPadding().paddingHorizontal + spacing.xs;
   const minHeight = clamp(Math.round(window.height * WINDOW_HEIGHT_RATIO), MIN_HEIGHT, MAX_HEIGHT);
   // The photo stretches to fill an overscroll, so the status bar stays on it.
@@ -60,7 +60,7 @@ export function CoverBanner({ project, barHeight }: CoverBannerProps): ReactNode
           {project.name}
         </AppText>
         <AppText variant="bodySmall" numberOfLines={2} style={styles.description}>
-          {project.description || started}
+          {project.description || startLabel}
         </AppText>
       </LinearGradient>
     </View>

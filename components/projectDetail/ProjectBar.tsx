@@ -28,7 +28,12 @@ export function ProjectBar({ project, header }: ProjectBarProps): ReactNode {
   const isFocused = useIsFocused();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const buttonVariant = isCollapsed ? undefined : 'onPhoto';
-  const frame = { height: collapsedHeight, paddingTop: insets.top, left: insets.left, right: insets.right };
+  const frame = {
+    height: collapsedHeight,
+    paddingTop: insets.top,
+    left: insets.left,
+    right: insets.right,
+  };
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(expansion.get(), COLLAPSED_FADE_RANGE, [1, 0], 'clamp'),
   }));
@@ -36,7 +41,12 @@ export function ProjectBar({ project, header }: ProjectBarProps): ReactNode {
   return (
     <View style={[styles.bar, frame]}>
       {isFocused && !isCollapsed && <StatusBar style="light" />}
-      <IconButton icon="chevron-back" label={t('common.back')} variant={buttonVariant} onPress={navigateBack} />
+      <IconButton
+        icon="chevron-back"
+        label={t('common.back')}
+        variant={buttonVariant}
+        onPress={navigateBack}
+      />
       <Animated.View aria-hidden={!isCollapsed} style={[styles.title, fadeStyle]}>
         <CollapsedTitle project={project} />
       </Animated.View>
@@ -46,7 +56,11 @@ export function ProjectBar({ project, header }: ProjectBarProps): ReactNode {
         variant={buttonVariant}
         onPress={() => setIsMenuOpen(true)}
       />
-      <ProjectMenuSheet project={project} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+      <ProjectMenuSheet
+        project={project}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </View>
   );
 }

@@ -22,7 +22,13 @@ interface ProjectPaneProps {
 }
 
 /** The header, the tab bar and the selected tab. Only the Timeline expands the header. */
-export function ProjectPane({ project, tab, selectedEntryId, onSelectTab, onPressEntry }: ProjectPaneProps): ReactNode {
+export function ProjectPane({
+  project,
+  tab,
+  selectedEntryId,
+  onSelectTab,
+  onPressEntry,
+}: ProjectPaneProps): ReactNode {
   const header = useCollapsingHeader(tab === 'timeline');
   const marginTop = tab === 'timeline' ? 0 : header.collapsedHeight + sizes.touchTarget;
 
@@ -30,9 +36,18 @@ export function ProjectPane({ project, tab, selectedEntryId, onSelectTab, onPres
     <>
       <ProjectBar project={project} header={header} />
       <StickyTabBar header={header} selectedTab={tab} onSelectTab={onSelectTab} />
-      <Animated.View key={tab} entering={FadeIn.duration(durations.medium)} style={[styles.content, { marginTop }]}>
+      <Animated.View
+        key={tab}
+        entering={FadeIn.duration(durations.medium)}
+        style={[styles.content, { marginTop }]}
+      >
         {tab === 'timeline' && (
-          <TimelineTab project={project} header={header} selectedEntryId={selectedEntryId} onPressEntry={onPressEntry} />
+          <TimelineTab
+            project={project}
+            header={header}
+            selectedEntryId={selectedEntryId}
+            onPressEntry={onPressEntry}
+          />
         )}
         {tab === 'cards' && <CardsTab projectId={project.id} onPressEntry={onPressEntry} />}
         {tab === 'stories' && <ProjectStories projectId={project.id} />}

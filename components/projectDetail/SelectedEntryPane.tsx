@@ -17,9 +17,15 @@ export function SelectedEntryPane({ selection, hasEntries }: SelectedEntryPanePr
 
   if (!hasEntries) {
     return (
-      <EmptyState icon="book-outline" title={t('projectDetail.emptyPane.title')} message={t('projectDetail.emptyPane.message')} />
+      <EmptyState
+        icon="book-outline"
+        title={t('projectDetail.emptyPane.title')}
+        message={t('projectDetail.emptyPane.message')}
+      />
     );
   }
   if (!entryId) return <LoadingState />;
-  return <EntryPane entryId={entryId} onSelectEntry={selectEntry} onDeleted={() => selectEntry(null)} />;
+  return (
+    <EntryPane entryId={entryId} onSelectEntry={selectEntry} onDeleted={() => selectEntry(null)} />
+  );
 }

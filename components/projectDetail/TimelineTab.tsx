@@ -22,7 +22,12 @@ interface TimelineTabProps {
   onPressEntry: (entryId: string) => void;
 }
 
-export function TimelineTab({ project, header, selectedEntryId, onPressEntry }: TimelineTabProps): ReactNode {
+export function TimelineTab({
+  project,
+  header,
+  selectedEntryId,
+  onPressEntry,
+}: TimelineTabProps): ReactNode {
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const order = useSettings((settings) => settings.timelineOrder);
