@@ -1,6 +1,6 @@
 import { STORY_COLORS } from '@/constants/palettes';
 import { createEntryTime, toLocalDate } from '@/models/localDate';
-import { createNote, createPlainDocument } from '@/models/note';
+import { createNote, createPlainDocument, type Note } from '@/models/note';
 import { type Entry, RECORD_TYPES, type RecordByType, type RecordType } from '@/models/records';
 import type { BlockNode } from '@/models/richText';
 import type { Database } from '@/services/database/database';
@@ -25,19 +25,23 @@ function createFields(...names: string[]): Pick<Entry, 'id' | 'updatedAt' | 'del
   return { id: getSampleId(...names), updatedAt: 1, deleted: false };
 }
 
-function buildEntry(projectName: string, [daysAgo, time, title, body]: SampleEntry): Entry {
-  const fields = createFields(projectName, title);
+function buildNote(title: string, body: string | BlockNode[]): Note {
   const heading: BlockNode = {
     type: 'heading',
     attrs: { level: 1 },
     content: [{ type: 'text', text: title }],
   };
   const blocks = typeof body === 'string' ? createPlainDocument(body).content : body;
+  return createNote({ type: 'doc', content: [heading, ...blocks] });
+}
+
+function buildEntry(projectName: string, [daysAgo, time, title, body]: SampleEntry): Entry {
+  const fields = createFields(projectName, title);
   const plannedTime = parseISO(`${toLocalDate(getTimestamp(daysAgo))}T${time}`).getTime();
   const createdAt = Math.min(plannedTime, Date.now());
   return {
     ...fields,
-    ...createNote({ type: 'doc', content: [heading, ...blocks] }),
+    ...buildNote(title, body),
     ...createEntryTime(new Date(createdAt)),
     projectId: getSampleId(projectName),
     revisionIds: [fields.id],
@@ -91,6 +95,11 @@ function buildRecords(project: SampleProject): SampleRecords {
       resolvedAt: resolvedDaysAgo === null ? null : getTimestamp(resolvedDaysAgo),
     })),
     entry: entries.map((entry) => buildEntry(name, entry)),
+    entryConflict: Object.entries(project.conflicts ?? {}).map(([title, body]) => ({
+      ...createFields(name, title, 'conflict'),
+      ...buildNote(title, body),
+      entryId: getSampleId(name, title),
+    })),
     photo: photos,
     entryStory: entries.flatMap(([, , title, , storyNames = []]) =>
       storyNames.map((storyName) => ({

@@ -48,6 +48,7 @@ export const otherProjects: SampleProject[] = [
       [18, '21:00', 'Sized to the jointer plane', 'The inside must be 610 mm, or the No. 7 stays home.', ['Cut list']],
       [22, '19:25', 'What has to fit', 'Laid every tool on the floor and put a third of them back.', ['Cut list']],
     ],
+    conflicts: { 'What has to fit': 'Laid every tool on the floor. Both panel saws can hang inside the lid.' },
   },
   {
     name: 'Split Keyboard',

@@ -27,6 +27,8 @@ export interface SampleProject {
   /** Titles are unique, because they determine the ids. */
   entries: SampleEntry[];
   obstacles?: SampleObstacle[];
+  /** The body of a conflicting version of a note, by entry title. */
+  conflicts?: Record<string, string>;
   coverPhotoName?: string;
 }
 

@@ -31,7 +31,7 @@ export interface EntryListQuery extends EntryFilter {
   limit: number;
 }
 
-const listItemColumns = {
+export const listItemColumns = {
   id: entries.id,
   projectId: entries.projectId,
   projectName: projects.name,
