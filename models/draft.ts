@@ -1,8 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { isEqual, xor } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
-import { createEntryTime } from './localDate';
+import { createEntryTime, type EntryTime } from './localDate';
 import { EMPTY_NOTE } from './note';
 import {
   entryTimeFields,
@@ -68,4 +69,15 @@ export function hasUnsavedWork({ content, base }: Draft): boolean {
     xor(content.storyIds, base.content.storyIds).length > 0 ||
     xor(content.obstacleIds, base.content.obstacleIds).length > 0
   );
+}
+
+/** Returns the time of the first photo that was taken more than an hour from `entryTime`. */
+export function findSuggestedTime(
+  photos: DraftContent['photos'],
+  entryTime: EntryTime,
+): EntryTime | null {
+  const takenAt = photos
+    .map((photo) => photo.takenAt)
+    .find((time) => time !== null && Math.abs(time - entryTime.occurredAt) > millisecondsInHour);
+  return takenAt ? createEntryTime(new Date(takenAt)) : null;
 }

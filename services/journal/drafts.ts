@@ -34,6 +34,13 @@ export async function findDraft(database: Database, draftId: string): Promise<Dr
   return draft ?? null;
 }
 
+/** Returns every stored draft, including empty ones, latest first. */
+export function listAllDrafts(database: Database): Promise<Draft[]> {
+  return database.runQuery((session) =>
+    session.select().from(drafts).orderBy(desc(drafts.updatedAt)),
+  );
+}
+
 /** Returns the project's drafts that hold unsaved work, latest first. */
 export async function listDrafts(database: Database, projectId: string): Promise<Draft[]> {
   const isEntryVisible = sql`not exists (

@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { MAX_FONT_SCALE } from '@/constants/theme';
+import { useTheme } from '@/hooks/theme/useTheme';
+import { useServices } from '@/hooks/useServices';
+import { useOpenSheetCount } from '@/hooks/useSheetPresentation';
+
+import { createThemeCss, loadFontCss } from './editorCss';
+import { createSetupScript } from './editorPage';
+import type { NoteEditor } from './useNoteEditor';
+
+/** Injects the styles and scripts into each page, so a theme change needs no reload. */
+export function usePageSetup({ bridge, channel }: NoteEditor, shouldAutoFocus: boolean): void {
+  const { t } = useTranslation();
+  const { palette } = useTheme();
+  const { assetReader } = useServices();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const loadCount = useStore(channel.store, (state) => state.loadCount);
+
+  const themeCss = createThemeCss(palette, fontScale, t('editor.note.placeholder'));
+  // Writing does not depend on the fonts: without them the page uses the system's.
+  const { data: fontCss } = useQuery({
+    queryKey: ['editorFonts'],
+    queryFn: () => loadFontCss(assetReader),
+  });
+
+  const injectCss = useEffectEvent((css: string, tag: string) => bridge.injectCSS(css, tag));
+  const setUpPage = useEffectEvent(() => {
+    bridge.injectJS(createSetupScript(t('editor.note.label')));
+    if (shouldAutoFocus && useOpenSheetCount.getState() === 0) bridge.focus('end');
+  });
+
+  useEffect(() => {
+    if (loadCount > 0) injectCss(themeCss, 'theme');
+  }, [loadCount, themeCss]);
+
+  useEffect(() => {
+    if (loadCount > 0 && fontCss) injectCss(fontCss, 'fonts');
+  }, [loadCount, fontCss]);
+
+  useEffect(() => {
+    if (loadCount > 0) setUpPage();
+  }, [loadCount]);
+}
