@@ -27,10 +27,12 @@ export interface SyncProgress {
 
 export interface SyncStatus {
   state: SyncState;
-  /** Null unless records or photos are being transferred. */
+  /** Null unless `state` is `syncing`. */
   progress: SyncProgress | null;
   /** The number of changes that the next sync will send. */
   queuedCount: number;
+  /** The number of photos that another device has yet to upload. */
+  awaitedPhotoCount: number;
   lastSyncedAt: number | null;
   /** What ended the last sync, or null when it did not fail. */
   error: unknown;

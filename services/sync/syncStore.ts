@@ -35,6 +35,12 @@ export class SyncError extends Error {
   }
 }
 
+/** Returns whether `error` rules out every further request of the same sync. */
+export function isBlockingError(error: unknown): error is SyncError {
+  if (!(error instanceof SyncError)) return false;
+  return error.retryAfterMs > 0 || (error.code !== 'refused' && error.code !== 'storageFull');
+}
+
 export interface PullPage {
   /** Preferably oldest first. Repeated and superseded versions are allowed. */
   records: WireRecord[];
