@@ -68,18 +68,16 @@ function getLeadingContext(text: string): string {
   return context === text ? text : `…${context.slice(context.indexOf(' ') + 1)}`;
 }
 
-/** Returns the text around the first match outside the title, or else the note's preview. */
+/** Returns the text around the first match outside the title, or else the start of that text. */
 export function getSnippet(
-  { title, preview, bodyPlain }: Pick<SearchHit, 'title' | 'preview' | 'bodyPlain'>,
+  { title, bodyPlain }: Pick<SearchHit, 'title' | 'bodyPlain'>,
   terms: readonly string[],
 ): string {
   const lines = bodyPlain.split('\n').map(collapseWhitespace);
   const titleIndex = lines.findIndex((line) => line === title);
   const body = lines.filter((line, index) => line && index !== titleIndex).join(' ');
 
-  const matchIndex = findFirstMatchIndex(body, terms);
-  if (matchIndex === null) return preview;
-
+  const matchIndex = findFirstMatchIndex(body, terms) ?? 0;
   const remainingText = body.slice(matchIndex);
   const visibleText = truncateGraphemes(remainingText, SNIPPET_LENGTH);
   const ellipsis = visibleText === remainingText ? '' : '…';

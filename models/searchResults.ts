@@ -1,7 +1,11 @@
 import type { EntryListItem } from './entry';
 
-export interface SearchHit extends EntryListItem {
+export interface SearchHit extends Pick<
+  EntryListItem,
+  'id' | 'projectId' | 'projectName' | 'localDate' | 'title' | 'stories'
+> {
   bodyPlain: string;
+  firstPhotoId: string | null;
 }
 
 export interface SearchPage {

@@ -74,7 +74,7 @@ export const SearchResultRow = memo(function SearchResultRow({
           </AppText>
         </View>
       </View>
-      {hit.photoIds.length > 0 && <Thumbnail photoId={hit.photoIds[0]} size={76} />}
+      {hit.firstPhotoId !== null && <Thumbnail photoId={hit.firstPhotoId} size={76} />}
     </AppPressable>
   );
 });

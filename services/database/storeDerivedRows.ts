@@ -16,6 +16,10 @@ export async function storeDerivedRows(
 
   const searchTexts = entries.map((entry) => ({
     entryId: entry.id,
+    projectId: entry.projectId,
+    deleted: entry.deleted,
+    localDate: entry.localDate,
+    occurredAt: entry.occurredAt,
     normalizedText: normalizeSearchText(entry.bodyPlain),
   }));
   await insertRows(transaction, entrySearchTexts, searchTexts, 'update');

@@ -1,15 +1,23 @@
-import { and, desc, eq, max, type SQL, sql } from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { pick, sortBy } from 'es-toolkit';
 
 import type { SearchHit, SearchPage } from '@/models/searchResults';
 import { isInList } from '@/services/database/bulkStatements';
 import type { Database, DatabaseSession } from '@/services/database/database';
-import { entrySearchTexts } from '@/services/database/schema/derived';
+import { entryExcerpts, entrySearchTexts } from '@/services/database/schema/derived';
 import { entries, projects } from '@/services/database/schema/records';
 
-import { selectEntries } from './entryQueries';
+import { listItemColumns } from './entryQueries';
 
 const PAGE_SIZE = 50;
+
+const hitColumns = {
+  ...pick(listItemColumns, ['id', 'projectId', 'projectName', 'localDate', 'title', 'stories']),
+  bodyPlain: entries.bodyPlain,
+  firstPhotoId: sql<string | null>`(
+    select id from photos where entry_id = entries.id and deleted = 0
+    order by sort_order, id limit 1)`,
+};
 
 export interface SearchQuery {
   /** The result of `getSearchTerms`, with at least one term. */
@@ -29,45 +37,34 @@ async function selectMatchGroups(
   { terms, projectId }: SearchQuery,
 ): Promise<{ projectId: string; entryIds: string[] }[]> {
   const entryIds = sql`json_group_array(
-    entries.id order by entries.local_date desc, entries.occurred_at desc, entries.id desc)`;
+    entry_id order by local_date desc, occurred_at desc, entry_id desc)`;
 
-  // Cross joins fix the join order: one sequential scan of the texts, then a lookup per match.
   return session
     .select({
-      projectId: entries.projectId,
+      projectId: entrySearchTexts.projectId,
       entryIds: entryIds.mapWith((json: string): string[] => JSON.parse(json)),
     })
     .from(entrySearchTexts)
-    .crossJoin(entries)
-    .crossJoin(projects)
     .where(
       and(
+        projectId ? eq(entrySearchTexts.projectId, projectId) : undefined,
         ...terms.map(containsTerm),
-        eq(entries.id, entrySearchTexts.entryId),
-        eq(entries.deleted, false),
-        eq(projects.id, entries.projectId),
-        eq(projects.deleted, false),
-        projectId ? eq(projects.id, projectId) : undefined,
+        sql`deleted = 0 and project_id not in (select id from projects where projects.deleted = 1)`,
       ),
     )
-    .groupBy(entries.projectId)
-    .orderBy(desc(max(entries.occurredAt)), entries.projectId);
+    .groupBy(entrySearchTexts.projectId)
+    .orderBy(sql`max(occurred_at) desc, project_id`);
 }
 
 async function selectHits(session: DatabaseSession, entryIds: string[]): Promise<SearchHit[]> {
-  const listItems = await selectEntries(session, { entryIds, limit: entryIds.length });
-  const notes = await session
-    .select({ id: entries.id, bodyPlain: entries.bodyPlain })
+  const hits = await session
+    .select(hitColumns)
     .from(entries)
+    .innerJoin(projects, eq(projects.id, entries.projectId))
+    .innerJoin(entryExcerpts, eq(entryExcerpts.entryId, entries.id))
     .where(isInList(entries.id, entryIds));
-
-  const listItemsById = keyBy(listItems, ({ id }) => id);
-  const notesById = keyBy(notes, ({ id }) => id);
-  return entryIds.flatMap((id) => {
-    const listItem = listItemsById[id];
-    const note = notesById[id];
-    return listItem && note ? [{ ...listItem, ...note }] : [];
-  });
+  const indexById = new Map(entryIds.map((id, index) => [id, index]));
+  return sortBy(hits, [({ id }) => indexById.get(id)]);
 }
 
 /** Returns one page of the live entries that contain every term, starting at `offset`. */

@@ -7,6 +7,10 @@ CREATE TABLE `entry_excerpts` (
 --> statement-breakpoint
 CREATE TABLE `entry_search_texts` (
 	`entry_id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`deleted` integer NOT NULL,
+	`local_date` text NOT NULL,
+	`occurred_at` integer NOT NULL,
 	`normalized_text` text NOT NULL,
 	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
 );

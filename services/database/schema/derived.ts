@@ -1,4 +1,4 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { entries } from './records';
 
@@ -12,9 +12,14 @@ export const entryExcerpts = sqliteTable('entry_excerpts', {
   preview: text('preview').notNull(),
 });
 
+/** It repeats the entry's filter and sort columns, so a search reads no entry outside its page. */
 export const entrySearchTexts = sqliteTable('entry_search_texts', {
   entryId: text('entry_id')
     .primaryKey()
     .references(() => entries.id, { onDelete: 'cascade' }),
+  projectId: text('project_id').notNull(),
+  deleted: integer('deleted', { mode: 'boolean' }).notNull(),
+  localDate: text('local_date').notNull(),
+  occurredAt: integer('occurred_at').notNull(),
   normalizedText: text('normalized_text').notNull(),
 });
