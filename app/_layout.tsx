@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
+import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { RootStack } from '@/components/shell/RootStack';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -12,6 +13,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <RootStack />
+      <BackgroundTasks />
     </AppProviders>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppVersion } from '@/components/settings/AppVersion';
+import { ThemeRow } from '@/components/themes/ThemeRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -18,6 +19,17 @@ export default function SettingsRoute(): ReactNode {
     <Screen>
       <ScreenHeader title={t('common.settings')} />
       <ScreenScrollView contentContainerStyle={styles.content}>
+        <Section label={t('settings.appearance')}>
+          <ThemeRow />
+        </Section>
+        <Section label={t('settings.journal')}>
+          <ListRow
+            icon="trash-outline"
+            title={t('recentlyDeleted.title')}
+            subtitle={t('recentlyDeleted.summary')}
+            onPress={() => router.push(paths.recentlyDeleted)}
+          />
+        </Section>
         <Section label={t('settings.about')}>
           <ListRow
             icon="shield-checkmark-outline"

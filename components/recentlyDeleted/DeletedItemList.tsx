@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenList } from '@/components/ui/ScreenList';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { ConfirmSheet } from '@/components/ui/sheet/ConfirmSheet';
+import { spacing } from '@/constants/theme';
+import { usePurgeItem, useRestoreItem } from '@/hooks/recentlyDeleted';
+import type { DeletedItem } from '@/models/recentlyDeleted';
+
+import { DeletedItemCard } from './DeletedItemCard';
+import { DeletedItemThumbnail } from './DeletedItemThumbnail';
+
+function PurgeSheet({ item, onClose }: { item: DeletedItem; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const purge = usePurgeItem();
+  const title =
+    item.type === 'project'
+      ? t('recentlyDeleted.confirm.title.project', { name: item.name })
+      : t('recentlyDeleted.confirm.title.entry');
+  return (
+    <ConfirmSheet
+      isOpen
+      illustration={<DeletedItemThumbnail item={item} />}
+      title={title}
+      message={t(`recentlyDeleted.confirm.message.${item.type}`)}
+      confirmLabel={t('recentlyDeleted.deleteNow')}
+      confirmIcon="trash-outline"
+      cancelLabel={t('recentlyDeleted.confirm.cancel')}
+      isPending={purge.isPending}
+      onConfirm={() => purge.mutate(item, { onSettled: onClose })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function DeletedItemList({ items }: { items: DeletedItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const restore = useRestoreItem();
+  const [itemToPurge, setItemToPurge] = useState<DeletedItem | null>(null);
+
+  return (
+    <>
+      {items.length === 0 ? (
+        <EmptyState
+          icon="trash-outline"
+          title={t('recentlyDeleted.empty.title')}
+          message={t('recentlyDeleted.empty.message')}
+        />
+      ) : (
+        <ScreenList
+          data={items}
+          keyExtractor={(item) => item.id}
+          contentContainerStyle={{ paddingTop: spacing.sm }}
+          ListHeaderComponent={
+            <SectionLabel
+              label={t('recentlyDeleted.retention')}
+              detail={t('recentlyDeleted.itemCount', { count: items.length })}
+            />
+          }
+          renderItem={({ item }) => (
+            <DeletedItemCard
+              item={item}
+              onRestore={() => restore.mutate(item)}
+              onDelete={() => setItemToPurge(item)}
+            />
+          )}
+        />
+      )}
+      {itemToPurge && <PurgeSheet item={itemToPurge} onClose={() => setItemToPurge(null)} />}
+    </>
+  );
+}

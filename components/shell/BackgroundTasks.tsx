@@ -1,0 +1,7 @@
+import { useMaintenance } from '@/hooks/useMaintenance';
+
+/** Runs the work that belongs to no screen. As a leaf, its updates render nothing else. */
+export function BackgroundTasks(): null {
+  useMaintenance();
+  return null;
+}
