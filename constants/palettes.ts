@@ -2,14 +2,15 @@ import type { PaletteId } from '@/models/theme';
 
 export interface Palette {
   background: string;
-  /** Translucent: cards and fields over the theme background. */
+  /** Translucent: the top of the theme background, behind the header. */
+  headerOverlay: string;
+  /** Translucent: cards and fields. Over a scene, its alpha is the lowest that keeps 4.5:1. */
   surface: string;
   /** Opaque: sheets and floating controls. */
   surfaceRaised: string;
   border: string;
   textPrimary: string;
   textSecondary: string;
-  /** In the animated themes, only on `surface` or `surfaceRaised`. */
   textTertiary: string;
   accent: string;
   accentMuted: string;
@@ -23,16 +24,20 @@ export interface Palette {
 
 export type ColorToken = Exclude<keyof Palette, 'heatmap' | 'widgetGradient'>;
 
+/** The height of a header with tabs. A scene has the full `headerOverlay` down to its bottom. */
+export const HEADER_OVERLAY_HEIGHT = 96;
+
 export const palettes: Record<PaletteId, Palette> = {
   classicLight: {
     background: '#F6F0E6',
+    headerOverlay: 'rgba(154,78,18,0.1)',
     surface: 'rgba(255,252,246,0.86)',
     surfaceRaised: '#FFFCF7',
     border: 'rgba(62,44,24,0.14)',
     textPrimary: '#211B15',
     textSecondary: '#54493D',
-    textTertiary: '#6E6254',
-    accent: '#9A4E12',
+    textTertiary: '#6A5E50',
+    accent: '#974B10',
     accentMuted: 'rgba(154,78,18,0.12)',
     onAccent: '#FFFAF2',
     danger: '#B0302A',
@@ -42,6 +47,7 @@ export const palettes: Record<PaletteId, Palette> = {
   },
   classicDark: {
     background: '#0A0A0F',
+    headerOverlay: 'rgba(230,180,122,0.1)',
     surface: 'rgba(26,24,31,0.82)',
     surfaceRaised: '#1A181F',
     border: 'rgba(240,237,232,0.10)',
@@ -58,96 +64,102 @@ export const palettes: Record<PaletteId, Palette> = {
   },
   topography: {
     background: '#0A0E10',
-    surface: 'rgba(15,21,23,0.84)',
+    headerOverlay: 'rgba(10,14,16,0)',
+    surface: 'rgba(10,15,17,0.58)',
     surfaceRaised: '#161D20',
     border: 'rgba(226,214,186,0.14)',
     textPrimary: '#F4F1EA',
-    textSecondary: '#D3D1C4',
-    textTertiary: '#A2A69C',
+    textSecondary: '#DEDCD0',
+    textTertiary: '#B5B9AF',
     accent: '#F2CA8E',
     accentMuted: 'rgba(242,202,142,0.16)',
     onAccent: '#1D1406',
-    danger: '#F59488',
+    danger: '#F8A59B',
     success: '#9AD5B2',
     heatmap: ['#222A2C', '#5C5238', '#A18754', '#F1D09A'],
     widgetGradient: ['#1B2628', '#0A0E10'],
   },
   rainbow: {
     background: '#08070E',
-    surface: 'rgba(17,15,27,0.84)',
+    headerOverlay: 'rgba(8,7,14,0.4)',
+    surface: 'rgba(12,10,21,0.5)',
     surfaceRaised: '#191624',
     border: 'rgba(226,214,255,0.14)',
     textPrimary: '#FAF8FD',
-    textSecondary: '#E1DCEB',
-    textTertiary: '#ABA4BD',
+    textSecondary: '#E6E2EF',
+    textTertiary: '#C8C2D8',
     accent: '#F6CEFF',
     accentMuted: 'rgba(246,206,255,0.16)',
     onAccent: '#1E0F33',
-    danger: '#FF97A0',
+    danger: '#FFB0B7',
     success: '#8CE3B8',
     heatmap: ['#262233', '#4D47A3', '#CE62A8', '#FFD68F'],
     widgetGradient: ['#2A1648', '#07141F'],
   },
   starryNight: {
     background: '#060918',
-    surface: 'rgba(12,16,36,0.83)',
+    headerOverlay: 'rgba(6,9,24,0.41)',
+    surface: 'rgba(7,10,28,0.62)',
     surfaceRaised: '#141A33',
     border: 'rgba(196,208,255,0.14)',
-    textPrimary: '#F2F2F8',
-    textSecondary: '#CDD3E8',
-    textTertiary: '#9EA7C6',
+    textPrimary: '#F8F8FC',
+    textSecondary: '#DCE1F1',
+    textTertiary: '#BCC4DD',
     accent: '#F2D9A0',
     accentMuted: 'rgba(242,217,160,0.16)',
     onAccent: '#1C1605',
-    danger: '#FA9A98',
+    danger: '#FCB1AF',
     success: '#97DBBC',
     heatmap: ['#252C4C', '#424E8C', '#8489CC', '#F5E0AE'],
     widgetGradient: ['#1B2250', '#060918'],
   },
   sunset: {
     background: '#130C22',
-    surface: 'rgba(26,14,34,0.84)',
+    headerOverlay: 'rgba(19,12,34,0)',
+    surface: 'rgba(16,5,30,0.72)',
     surfaceRaised: '#24152D',
     border: 'rgba(255,208,184,0.15)',
     textPrimary: '#FFF5EC',
-    textSecondary: '#F2DAD3',
-    textTertiary: '#C3A5AC',
+    textSecondary: '#F6E2DC',
+    textTertiary: '#DEC3C8',
     accent: '#FFD09E',
-    accentMuted: 'rgba(255,208,158,0.16)',
+    accentMuted: 'rgba(255,208,158,0.12)',
     onAccent: '#2B1006',
-    danger: '#FF9C9C',
+    danger: '#FFB8B8',
     success: '#A5DDB0',
     heatmap: ['#3A2543', '#84364F', '#D56A4C', '#FFD09E'],
     widgetGradient: ['#221548', '#6E2434'],
   },
   oceanDeep: {
     background: '#030E1A',
-    surface: 'rgba(6,21,35,0.80)',
+    headerOverlay: 'rgba(3,14,26,0.42)',
+    surface: 'rgba(3,14,27,0.5)',
     surfaceRaised: '#0C2132',
     border: 'rgba(170,228,240,0.14)',
     textPrimary: '#EEF7F8',
-    textSecondary: '#C5DFE5',
-    textTertiary: '#92B3BF',
+    textSecondary: '#D2E8EC',
+    textTertiary: '#ADCAD4',
     accent: '#8AEBE0',
     accentMuted: 'rgba(138,235,224,0.15)',
     onAccent: '#032220',
-    danger: '#FF9E94',
+    danger: '#FFB3AB',
     success: '#A6E6A4',
     heatmap: ['#163143', '#175A72', '#2C9BA8', '#9CF2E6'],
     widgetGradient: ['#08405A', '#030E1A'],
   },
   forest: {
     background: '#050E0C',
-    surface: 'rgba(9,21,18,0.82)',
+    headerOverlay: 'rgba(5,14,12,0)',
+    surface: 'rgba(4,13,11,0.72)',
     surfaceRaised: '#11211C',
     border: 'rgba(200,230,204,0.14)',
-    textPrimary: '#F0F4EA',
-    textSecondary: '#CBDBCC',
-    textTertiary: '#9AB1A2',
+    textPrimary: '#F6F9F1',
+    textSecondary: '#D9E6DA',
+    textTertiary: '#B7CBBE',
     accent: '#D8E594',
-    accentMuted: 'rgba(216,229,148,0.15)',
+    accentMuted: 'rgba(216,229,148,0.12)',
     onAccent: '#171D05',
-    danger: '#F79C8C',
+    danger: '#FAB5A9',
     success: '#8FDDB4',
     heatmap: ['#1A2B25', '#345E42', '#6A9B58', '#DCE99C'],
     widgetGradient: ['#173A30', '#050E0C'],

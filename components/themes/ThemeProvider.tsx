@@ -1,26 +1,43 @@
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
-import { getTheme, ThemeContext } from '@/hooks/theme/useTheme';
+import { SceneClockContext } from '@/hooks/theme/useSceneFrame';
+import { useTheme } from '@/hooks/theme/useTheme';
+import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
-import { getPaletteId } from '@/models/theme';
+import { STILL_FRAME } from '@/models/sceneClock';
 import { getActiveThemeId } from '@/models/tier';
 
-export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const themeId = useSettings(getActiveThemeId);
-  const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
-  const theme = getTheme(getPaletteId(themeId, systemColorScheme));
+import { ThemeScope } from './ThemeScope';
+
+/** Applies the theme to what the system draws: the window, keyboards, pickers and dialogs. */
+function NativeTheme(): null {
+  const { nativeAppearance } = useServices();
+  const { palette, isAnimated } = useTheme();
 
   useEffect(() => {
-    void setBackgroundColorAsync(theme.palette.background);
-  }, [theme]);
+    // An override also changes useColorScheme, so Classic sets none and keeps following the device.
+    nativeAppearance.setColorScheme(isAnimated ? 'dark' : 'unspecified');
+  }, [isAnimated, nativeAppearance]);
 
+  useEffect(() => {
+    void setBackgroundColorAsync(palette.background);
+  }, [palette]);
+
+  return null;
+}
+
+/** Provides the active theme and the scene clock. */
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const themeId = useSettings(getActiveThemeId);
+  const clock = useSharedValue(STILL_FRAME);
   return (
-    <ThemeContext value={theme}>
-      <StatusBar style={theme.colorScheme === 'light' ? 'dark' : 'light'} />
-      {children}
-    </ThemeContext>
+    <SceneClockContext value={clock}>
+      <ThemeScope themeId={themeId}>
+        <NativeTheme />
+        {children}
+      </ThemeScope>
+    </SceneClockContext>
   );
 }

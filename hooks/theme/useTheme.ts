@@ -6,6 +6,7 @@ import type { ColorScheme, PaletteId, ThemeId } from '@/models/theme';
 
 export interface Theme {
   themeId: ThemeId;
+  paletteId: PaletteId;
   palette: Palette;
   colorScheme: ColorScheme;
   isAnimated: boolean;
@@ -16,6 +17,7 @@ export const getTheme = memoize((paletteId: PaletteId): Theme => {
   const isClassic = paletteId === 'classicLight' || paletteId === 'classicDark';
   return {
     themeId: isClassic ? 'classic' : paletteId,
+    paletteId,
     palette: palettes[paletteId],
     colorScheme: paletteId === 'classicLight' ? 'light' : 'dark',
     isAnimated: !isClassic,
