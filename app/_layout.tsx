@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { DraftRecovery } from '@/components/editor/DraftRecovery';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { RootStack } from '@/components/shell/RootStack';
@@ -13,6 +14,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <RootStack />
+      <DraftRecovery />
       <BackgroundTasks />
     </AppProviders>
   );

@@ -1,4 +1,5 @@
 import { addLowPowerModeListener, isLowPowerModeEnabledAsync } from 'expo-battery';
+import { getCalendars } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -19,6 +20,8 @@ export function createDeviceStatus(): StoreApi<DeviceState> {
 
   // A value that cannot be read keeps its previous state.
   function refreshState(): void {
+    // Both platforms number Sunday as 1.
+    store.setState({ firstWeekday: (getCalendars()[0].firstWeekday ?? 1) - 1 });
     void Promise.allSettled([
       isLowPowerModeEnabledAsync().then(setLowPower),
       AccessibilityInfo.isReduceMotionEnabled().then(setReducedMotion),

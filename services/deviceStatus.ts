@@ -5,6 +5,8 @@ export interface DeviceState {
   isOnline: boolean;
   isLowPower: boolean;
   isReducedMotion: boolean;
+  /** 0 is Sunday and 6 is Saturday. */
+  firstWeekday: number;
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -12,6 +14,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   isOnline: true,
   isLowPower: false,
   isReducedMotion: false,
+  firstWeekday: 0,
 };
 
 /** A read-only store that follows the device while the app runs. */

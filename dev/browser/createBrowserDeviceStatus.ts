@@ -3,10 +3,14 @@ import { createStore } from 'zustand/vanilla';
 
 export function createBrowserDeviceStatus(): DeviceStatus {
   const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');
+  const locale = new Intl.Locale(navigator.language) as Intl.Locale & {
+    getWeekInfo: () => { firstDay: number };
+  };
   const getState = (): DeviceState => ({
     isForeground: !document.hidden,
     isOnline: navigator.onLine,
     isLowPower: false,
+    firstWeekday: locale.getWeekInfo().firstDay % 7,
     isReducedMotion: reducedMotionQuery.matches,
   });
 
