@@ -14,32 +14,31 @@ import { StoryHeader } from './StoryHeader';
 
 export function StoryDetail({ storyId }: { storyId: string }): ReactNode {
   const { data, isError, refetch } = useStory(storyId);
-  const [isEditorOpen, setIsEditorOpen] = useState(false);
-  // Rendered once the editor deletes the story, so that the screen does not leave as "not found".
-  const [editedStory, setEditedStory] = useState<StoryOverview | null>(null);
-
-  function openEditor(story: StoryOverview): void {
-    setEditedStory(story);
-    setIsEditorOpen(true);
-  }
+  const [editedStory, setEditedStory] = useState<StoryOverview>();
+  const [deletedStory, setDeletedStory] = useState<StoryOverview>();
+  // A story deleted here stays rendered, so that the screen does not slide out as "not found".
+  const query = { data: editedStory ?? deletedStory ?? data, isError, refetch };
 
   return (
-    <QueryContent
-      query={{ data: data === null ? editedStory : data, isError, refetch }}
-      fallbackHeader={<ScreenHeader />}
-    >
+    <QueryContent query={query} fallbackHeader={<ScreenHeader />}>
       {(story) => (
         <>
-          <StoryHeader story={story} onEdit={() => openEditor(story)} />
+          <StoryHeader story={story} onEdit={() => setEditedStory(story)} />
           <StoryEntries story={story} />
           <StoryActions story={story} />
           <StoryEditorSheet
-            isOpen={isEditorOpen}
+            isOpen={editedStory !== undefined}
             projectId={story.projectId}
             story={story}
-            onClose={() => setIsEditorOpen(false)}
-            onDeleted={navigateBack}
-            onMerged={(targetStoryId) => router.setParams({ storyId: targetStoryId })}
+            onClose={() => setEditedStory(undefined)}
+            onDeleted={() => {
+              setDeletedStory(story);
+              navigateBack();
+            }}
+            onMerged={(targetStoryId) => {
+              setDeletedStory(story);
+              router.setParams({ storyId: targetStoryId });
+            }}
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { partition, union } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -49,14 +49,18 @@ function StoryPicker({
   const form = useStoryForm(stories);
   const creation = useSaveStory(projectId);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [typedStoryIds, setTypedStoryIds] = useState<string[]>([]);
 
   const typedName = useWatch({ control: form.control, name: 'name' }).trim();
   const matchingStory = findStoryByName(stories, typedName);
+  // A story chosen by name is listed first, where it is visible above the keyboard.
+  const orderedStories = partition(stories, ({ id }) => typedStoryIds.includes(id)).flat();
 
   /** Selects the story with the typed name, creating it if the project has none. */
   function submitName(onSelected?: () => void): void {
     function selectStory(story: StoryTag): void {
       onChange(union(selectedStoryIds, [story.id]));
+      setTypedStoryIds([...typedStoryIds, story.id]);
       form.reset(undefined, { keepDirtyValues: false });
       onSelected?.();
     }
@@ -92,7 +96,7 @@ function StoryPicker({
           <QueryContent query={storiesQuery}>
             {() => (
               <StoryChoices
-                stories={stories}
+                stories={orderedStories}
                 selectedStoryIds={selectedStoryIds}
                 onChange={onChange}
               />
