@@ -1,7 +1,6 @@
 import { DatePickerDialog, Host, TimePickerDialog } from '@expo/ui/jetpack-compose';
 import { useCalendars } from 'expo-localization';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { DatePickerProps } from '@/hooks/platformComponents/datePickerProps';
@@ -12,7 +11,6 @@ import { applyUtcDay, toUtcMidnight } from './utcDay';
 
 /** Android has no combined picker, so `datetime` shows the date dialog and then the time dialog. */
 export function NativeDatePicker({ mode, value, onConfirm, onCancel }: DatePickerProps): ReactNode {
-  const { t } = useTranslation();
   const { palette, colorScheme } = useTheme();
   const [{ uses24hourClock }] = useCalendars();
   const [pickedDate, setPickedDate] = useState<Date | null>(null);
@@ -26,7 +24,6 @@ export function NativeDatePicker({ mode, value, onConfirm, onCancel }: DatePicke
   const dialogProps = {
     color: palette.accent,
     elementColors: getDialogColors(palette),
-    dismissButtonLabel: t('common.cancel'),
     onDismissRequest: onCancel,
   };
 

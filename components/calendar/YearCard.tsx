@@ -1,0 +1,90 @@
+import { chunk, sumBy } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { InlineStatistic } from '@/components/ui/InlineStatistic';
+import { spacing } from '@/constants/theme';
+import type { YearEntryCounts } from '@/hooks/calendar/useEntryCounts';
+import { useDeviceState } from '@/hooks/useDeviceState';
+import { useFormatter } from '@/hooks/useFormatter';
+import { type CalendarSelection, createCalendarYear, getYearStart } from '@/models/calendar';
+
+import { MonthTile } from './MonthTile';
+import { ShadeLegend } from './ShadeLegend';
+
+const CARD_BORDER_WIDTH = 1;
+
+function getGridLayout(cardWidth: number): { columnCount: number; gap: number } {
+  if (cardWidth >= 900) return { columnCount: 6, gap: spacing.xxl };
+  if (cardWidth >= 560) return { columnCount: 4, gap: spacing.xxl };
+  return { columnCount: 3, gap: spacing.lg };
+}
+
+interface YearCardProps extends YearEntryCounts {
+  width: number;
+  onSelect: (selection: CalendarSelection) => void;
+}
+
+/** Memoized, so that choosing a day in the month sheet does not draw the year again. */
+export const YearCard = memo(function YearCard({
+  year,
+  entryCounts,
+  width,
+  onSelect,
+}: YearCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const firstWeekday = useDeviceState((state) => state.firstWeekday);
+  const months = createCalendarYear(year, { entryCounts, firstWeekday });
+  const entryCount = sumBy(months, (month) => month.entryCount);
+  const { columnCount, gap } = getGridLayout(width);
+  const monthWidth = (width - 2 * CARD_BORDER_WIDTH - (columnCount + 1) * gap) / columnCount;
+
+  return (
+    <Card style={{ paddingHorizontal: gap }}>
+      <View style={styles.totals}>
+        {entryCount > 0 ? (
+          <>
+            <InlineStatistic count={entryCount} unit="entry" />
+            <InlineStatistic
+              count={sumBy(months, (month) => month.activeDayCount)}
+              unit="activeDay"
+            />
+          </>
+        ) : (
+          <AppText variant="quote" color="textSecondary">
+            {t('calendar.emptyYear', { year: formatDate(getYearStart(year), 'year') })}
+          </AppText>
+        )}
+      </View>
+      <Divider />
+      <View style={[styles.grid, { gap }]}>
+        {chunk(months, columnCount).map((rowMonths, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {rowMonths.map((month, columnIndex) => (
+              <MonthTile key={columnIndex} month={month} width={monthWidth} onSelect={onSelect} />
+            ))}
+          </View>
+        ))}
+      </View>
+      <Divider />
+      <ShadeLegend />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  totals: {
+    minHeight: 46,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.lg,
+  },
+  grid: { paddingTop: spacing.md, paddingBottom: spacing.lg },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+});
