@@ -7,6 +7,9 @@ import { type DatabaseConnection, executeAtomically } from './connection';
 import { migrateDatabase } from './migrateDatabase';
 import migrations from './migrations/statements.json';
 
+/** An upper limit, which holds the indexes of 20,000 entries. SQLite's default is 2 MB. */
+const PAGE_CACHE_KIB = 32_000;
+
 /** What a committed transaction changed. `syncQueue` means that records were queued for push. */
 export type ChangeTopic = 'records' | 'drafts' | 'syncQueue';
 
@@ -46,6 +49,8 @@ export function createDatabase(openConnection: () => Promise<DatabaseConnection>
     await connection.executeStatement('pragma journal_mode = wal');
     await connection.executeStatement('pragma synchronous = full');
     await connection.executeStatement('pragma foreign_keys = on');
+    await connection.executeStatement(`pragma cache_size = -${PAGE_CACHE_KIB}`);
+    await connection.executeStatement('pragma temp_store = memory');
     const session = drizzle(async (sql, parameters, method) => {
       const rows = await connection.executeStatement(sql, parameters);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
