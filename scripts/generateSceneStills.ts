@@ -1,7 +1,5 @@
 import { writeFileSync } from 'node:fs';
 
-import { clamp } from 'es-toolkit';
-
 import { ANIMATED_THEME_IDS, type AnimatedThemeId } from '@/models/theme';
 import { scenes } from '@/shaders/scenes';
 
@@ -10,36 +8,65 @@ import { encodeJpeg, renderScene } from './renderScene';
 const PIXEL_RATIO = 3;
 const JPEG_QUALITY = 86;
 
-/** Sizes are in points. Each still is cropped from a larger canvas, which enlarges its subject. */
-const FORMATS = [
-  { name: 'landscape', width: 360, height: 200, canvas: { width: 400, height: 300 } },
-  { name: 'square', width: 170, height: 170, canvas: { width: 200, height: 230 } },
-];
-
-/** The center of each crop, as a fraction of the canvas. */
-const FOCAL_POINTS: Record<AnimatedThemeId, { x: number; y: number }> = {
-  topography: { x: 0.5, y: 0.55 },
-  rainbow: { x: 0.5, y: 0.5 },
-  starryNight: { x: 0.5, y: 0.62 },
-  sunset: { x: 0.6, y: 0.6 },
-  oceanDeep: { x: 0.5, y: 0.45 },
-  forest: { x: 0.55, y: 0.5 },
+/** Points. */
+const STILL_SIZES = {
+  landscape: { width: 360, height: 200 },
+  square: { width: 170, height: 170 },
 };
+
+type StillFormat = keyof typeof STILL_SIZES;
+
+/** The size of the canvas that lays the scene out, and the origin of the still within it. */
+interface Framing {
+  width: number;
+  height: number;
+  x: number;
+  y: number;
+}
+
+const FRAMINGS: Record<AnimatedThemeId, Record<StillFormat, Framing>> = {
+  topography: {
+    landscape: { width: 400, height: 380, x: 40, y: 0 },
+    square: { width: 200, height: 230, x: 0, y: 0 },
+  },
+  rainbow: {
+    landscape: { width: 400, height: 270, x: 20, y: 42 },
+    square: { width: 230, height: 200, x: 30, y: 28 },
+  },
+  starryNight: {
+    landscape: { width: 400, height: 300, x: 0, y: 94 },
+    square: { width: 200, height: 250, x: 15, y: 76 },
+  },
+  sunset: {
+    landscape: { width: 400, height: 300, x: 20, y: 96 },
+    square: { width: 200, height: 230, x: 20, y: 60 },
+  },
+  oceanDeep: {
+    landscape: { width: 440, height: 340, x: 0, y: 12 },
+    square: { width: 260, height: 360, x: 55, y: 70 },
+  },
+  forest: {
+    landscape: { width: 360, height: 300, x: 0, y: 62 },
+    square: { width: 170, height: 220, x: 0, y: 38 },
+  },
+};
+
+async function generateStill(themeId: AnimatedThemeId, format: StillFormat): Promise<void> {
+  const { width, height, x, y } = FRAMINGS[themeId][format];
+  const bitmap = await renderScene(themeId, {
+    width,
+    height,
+    phase: scenes[themeId].stillPhase,
+    pixelRatio: PIXEL_RATIO,
+    crop: { x, y, ...STILL_SIZES[format] },
+  });
+  writeFileSync(`assets/scenes/${themeId}-${format}.jpg`, await encodeJpeg(bitmap, JPEG_QUALITY));
+}
 
 async function generateSceneStills(): Promise<void> {
   for (const themeId of ANIMATED_THEME_IDS) {
-    for (const { name, width, height, canvas } of FORMATS) {
-      const focalPoint = FOCAL_POINTS[themeId];
-      const x = clamp(focalPoint.x * canvas.width - width / 2, 0, canvas.width - width);
-      const y = clamp(focalPoint.y * canvas.height - height / 2, 0, canvas.height - height);
-      const bitmap = await renderScene(themeId, {
-        ...canvas,
-        phase: scenes[themeId].stillPhase,
-        pixelRatio: PIXEL_RATIO,
-        crop: { x, y, width, height },
-      });
-      writeFileSync(`assets/scenes/${themeId}-${name}.jpg`, await encodeJpeg(bitmap, JPEG_QUALITY));
-    }
+    await generateStill(themeId, 'landscape');
+    await generateStill(themeId, 'square');
   }
 }
 

@@ -7,12 +7,14 @@
 //   *_CYCLES    Repetitions per loop. Must be integers, or the image jumps when phase wraps.
 //   *_PARALLAX  Limit of a layer's scroll displacement, in dp unless stated otherwise.
 //   draw*       Returns a composited color.
+//   sample*     Returns the value of a noise or height field.
 //   shade*      Returns the color of one object, which the caller adds or blends.
 //   Colors are gamma-encoded sRGB. Arithmetic uses float; half is too coarse for the hashes.
 //
 // A layer that covers part of the canvas is guarded as `isInside ? drawLayer(...) : fallback`.
 // Keep that form: Skia's CPU backend skips the first branch of a conditional expression, but it
 // evaluates the body of an if statement, and the code after an early return, for every pixel.
+// On that backend a float4 operation costs about as much as a float one, so objects come in fours.
 
 export const commonSource = `
 uniform float2 resolution;  // Canvas size in dp.
@@ -20,16 +22,18 @@ uniform float phase;  // Loop progress, 0 to 1 over 120 s.
 uniform float scrollOffset;  // Content scroll offset in dp. Any finite value is valid.
 
 const float TAU = 6.2831853;
+const float GOLDEN_RATIO = 1.618;  // The fractions of its multiples spread evenly over [0, 1).
 const float3 BLACK = float3(0.0);
+const float EDGE_SHARPNESS = 1.4;  // Change in coverage per dp across an anti-aliased edge.
 
 // Scroll offset in dp at which parallax reaches half of its limit.
 const float PARALLAX_HALF_OFFSET = 600.0;
 
 // Hash key increments. They are multiples of 1/4096, so keys are exact in 32-bit floats and do
 // not depend on how a GPU compiler orders the arithmetic.
-const float4 X_KEY_STRIDES = float4(2531.0, 1423.0, 3001.0, 967.0) / 4096.0;
-const float4 Y_KEY_STRIDES = float4(1697.0, 3559.0, 1109.0, 2647.0) / 4096.0;
-const float HASH_MULTIPLIER = 397.31;
+const float2 CELL_KEY_STRIDES = float2(2531.0, 1697.0) / 4096.0;
+const float4 INDEX_KEY_STRIDES = float4(2531.0, 1423.0, 3001.0, 967.0) / 4096.0;
+const float4 HASH_MULTIPLIERS = float4(397.31, 563.77, 281.53, 727.19);
 
 // Wave vectors of sampleWaveNoise. Directions and lengths are irregular to hide repetition.
 const float4 NOISE_X_FREQUENCIES = float4(0.93, -0.52, 0.31, -1.73);
@@ -52,27 +56,25 @@ float getParallax() {
 // Returns the length of one scene unit in dp. It is close to the canvas height on phones and
 // tablets, and larger than the height in preview tiles so that details remain visible there.
 float getSceneUnit() {
-  return resolution.y * 0.8 + 170.0;
+  const float HEIGHT_WEIGHT = 0.8;
+  const float BASE_LENGTH = 170.0;  // dp
+  return resolution.y * HEIGHT_WEIGHT + BASE_LENGTH;
 }
 
 float sumComponents(float4 values) {
   return dot(values, float4(1.0));
 }
 
-// Returns four pseudo-random values in [0, 1). Each key must be a multiple of 1/4096.
-float4 hashKeys(float4 keys) {
-  float4 wrapped = fract(keys);
-  return fract(wrapped * wrapped * HASH_MULTIPLIER);
-}
-
-// Returns four pseudo-random values for one integer grid cell. Cell (0, 0) returns zeros.
+// Returns four pseudo-random values in [0, 1) for one integer grid cell.
 float4 hashCell(float2 cell) {
-  return hashKeys(cell.x * X_KEY_STRIDES + cell.y * Y_KEY_STRIDES);
+  float key = fract(dot(cell, CELL_KEY_STRIDES));
+  return fract(key * key * HASH_MULTIPLIERS);
 }
 
-// Returns one pseudo-random value for each of four integer indices.
+// Returns one pseudo-random value in [0, 1) for each of four integer indices.
 float4 hashIndices(float4 indices) {
-  return hashKeys(indices * X_KEY_STRIDES);
+  float4 keys = fract(indices * INDEX_KEY_STRIDES);
+  return fract(keys * keys * HASH_MULTIPLIERS.x);
 }
 
 // Returns the offset, in cells, of grid from the particle in its cell. random is the cell's hash.
@@ -83,8 +85,9 @@ float2 getParticleOffset(float2 grid, float4 random, float extent) {
 
 // Returns four plane waves in [-1, 1] whose sum is one octave of smooth noise. For offsets, in
 // radians, pass loop angles to animate the noise, or a coarser octave to make it turbulent.
-float4 sampleWaveNoise(float2 point, float4 offsets) {
-  return sin(point.x * NOISE_X_FREQUENCIES + point.y * NOISE_Y_FREQUENCIES + offsets);
+float4 sampleWaveNoise(float2 point, float2 frequencies, float4 offsets) {
+  return sin(point.x * (NOISE_X_FREQUENCIES * frequencies.x) +
+             point.y * (NOISE_Y_FREQUENCIES * frequencies.y) + offsets);
 }
 
 // Returns a mountain profile in about [0, 1]: eight triangle waves, one main peak per unit of x.

@@ -1,23 +1,25 @@
-// Ocean Deep: jellyfish between a sunlit surface and a kelp bed.
-// Layers, back to front: water and surface caustics, two reefs, light shafts, marine snow, a school
-// of fish, jellyfish, kelp.
-// Motions: caustics ripple, shafts sway, snow sinks, fish swim, jellyfish pulse, kelp sways.
+import { oceanAnimalsSource } from './oceanAnimals';
+
+// Ocean Deep: rays and jellyfish between a sunlit surface and a kelp bed.
+// Layers, back to front: water and surface caustics, two reefs, light shafts, marine snow, rays,
+// fish, jellyfish, kelp.
+// Motions: caustics ripple, shafts sway, snow sinks, animals swim, kelp sways in one current.
+// Lengths are in canvas heights unless stated otherwise.
 
 export const oceanDeepSource = `
+${oceanAnimalsSource}
 const float3 SHALLOW_COLOR = float3(0.012, 0.185, 0.30);
-const float3 DEEP_COLOR = float3(0.008, 0.088, 0.20);
+const float3 DEEP_COLOR = float3(0.008, 0.112, 0.23);
 const float3 SUNLIGHT_COLOR = float3(0.22, 0.72, 0.78);
 const float3 REEF_COLOR = float3(0.004, 0.040, 0.095);
-const float3 FAR_KELP_COLOR = float3(0.004, 0.066, 0.125);
-const float3 NEAR_KELP_COLOR = float3(0.003, 0.026, 0.050);
-const float3 BELL_COLOR = float3(0.25, 0.70, 0.90);
-const float3 ORGAN_COLOR = float3(0.42, 0.09, 0.30);
-const float3 ARM_COLOR = float3(0.24, 0.14, 0.32);
-const float3 JELLYFISH_GLOW_COLOR = float3(0.06, 0.06, 0.22);
+const float3 FAR_KELP_COLOR = float3(0.004, 0.085, 0.15);
+const float3 KELP_TIP_COLOR = float3(0.003, 0.055, 0.08);
+const float3 KELP_LIGHT_PER_HEIGHT = float3(0.0, 0.07, 0.06);
 
-const float2 SHAFT_ORIGIN = float2(0.1, -0.3);  // Scene units from the top center.
+const float FOREGROUND_PARALLAX = 0.035;  // Canvas heights.
+const float2 SHAFT_ORIGIN = float2(0.1, -0.3);  // From the top center.
 const float4 SHAFT_CYCLES = float4(3, -5, 7, -9);
-const float SURFACE_DEPTH = 0.19;  // Scene units.
+const float SURFACE_DEPTH = 0.18;
 const float4 SURFACE_SWELL_CYCLES = float4(9, 11, -14, 13);
 const float4 CAUSTIC_CYCLES = float4(-7, 8, 10, -6);
 
@@ -25,55 +27,44 @@ const float SNOW_CELL_SIZE = 28.0;  // dp
 const float SNOW_ROW_COUNT = 13.0;  // Period of the pattern, and rows that it sinks per loop.
 const float SNOW_EXTENT = 0.07;  // Maximum particle radius as a fraction of its cell.
 
-const float SCHOOL_Y = 0.29;  // Fraction of the canvas height.
-const float SCHOOL_HALF_HEIGHT = 0.058;  // Canvas heights.
-const float2 FISH_CELL_SIZE = float2(0.03, 0.012);  // Canvas heights.
-const float FISH_COLUMN_COUNT = 48.0;  // Period of the pattern, and columns that it moves per loop.
-
-// Components: near x, near y, far x, far y, as fractions of the canvas from its center.
-const float4 JELLYFISH_CENTERS = float4(0.16, 0.05, -0.22, -0.05);
-const float4 DRIFT_AMPLITUDES = float4(0.04, 0.025, 0.025, 0.018);
-const float4 DRIFT_CYCLES = float4(1, -2, -2, 3);
-const float2 BELL_RADII = float2(0.045, 0.022);  // Near, far, in scene units.
-const float JELLYFISH_BAND_CENTER = 0.05;  // Scene units below the canvas center.
-const float JELLYFISH_BAND_HALF_HEIGHT = 0.2;  // Scene units.
-const float JELLYFISH_TILT = 0.28;  // Tangent of the tilt angle.
-const float PULSE_CYCLES = 26.0;
-const float2 JELLYFISH_BOUNDS_RADII = float2(2.3, 4.1);  // Bell radii.
-const float BELL_OFFSET = 1.7;  // Bell radii from the center of the bounds to the bell.
-
-const float FOREGROUND_PARALLAX = 30.0;
-
-// Seabed lengths are in canvas heights. Kelp components: two far stalks, then two near stalks.
-const float MAX_REEF_HEIGHT = 0.21;
+const float MAX_REEF_HEIGHT = 0.18;
 const float KELP_CYCLES = 9.0;
-const float KELP_BLADE_SPACING = 0.045;
-const float4 KELP_ROOTS = float4(0.5, 2.3, 0.2, 1.4);  // Blade spacings from the side edge.
-const float4 KELP_BLADE_COUNTS = float4(11, 5, 8, 4);
-const float RIGHT_KELP_OFFSET = 0.11;
-const float2 KELP_BOUNDS_SIZE = float2(0.25, 0.88);  // Legs of a triangle in the bottom corner.
-const float MAX_KELP_X = 0.156;
+const float CENTER_KELP_HEIGHT = 0.12;
+const float EDGE_KELP_GAIN = 0.42;  // Height added to a stalk at a side edge.
+const float2 KELP_OVERHANG = float2(0.06, 0.075);  // Extent of the blades beyond a stalk's tip.
 
-// Returns the intensity of the light shafts. point is in scene units from the top center.
+// Returns the intensity of the light shafts. point is measured from the top center.
 float getShaftIntensity(float2 point) {
   const float4 FREQUENCIES = float4(11.0, 21.0, 37.0, 67.0);
   const float4 AMPLITUDES = float4(0.17, 0.17, 0.12, 0.06);
+  const float SURFACE_ATTENUATION = 3.4;
+  const float DISTANCE_ATTENUATION = 10.0;
   float2 offset = point - SHAFT_ORIGIN;
   float4 waves = sin(offset.x / offset.y * FREQUENCIES + getLoopAngles(SHAFT_CYCLES));
   float beams = dot(waves, AMPLITUDES) + 0.5;
-  return beams * beams / (dot(point, point) * 11.0 + 3.3);
+  return beams * beams / (dot(point, point) * DISTANCE_ATTENUATION + SURFACE_ATTENUATION);
 }
 
 // Returns the signed intensity of the caustics on the surface, which is seen from below.
 float getCausticIntensity(float2 point) {
-  float2 plane = float2(point.x, 0.42) / (0.27 - point.y);
-  float4 swell = sampleWaveNoise(plane.yx * 11.0, getLoopAngles(SURFACE_SWELL_CYCLES));
-  float4 waves = sampleWaveNoise(plane * 14.0, swell * 0.9 + getLoopAngles(CAUSTIC_CYCLES));
+  const float FOCAL_LENGTH = 0.42;
+  const float VANISHING_Y = 0.27;
+  const float SWELL_FREQUENCY = 11.0;
+  const float WAVE_FREQUENCY = 14.0;
+  const float LINE_WIDTH_SQUARED = 0.11;
+  const float LINE_WEIGHT = 0.3;
+  const float MEAN_PATTERN = 0.32;
+  const float INTENSITY = 0.2;
+  float2 plane = float2(point.x, FOCAL_LENGTH) / (VANISHING_Y - point.y);
+  float4 swell = sampleWaveNoise(plane.yx, float2(SWELL_FREQUENCY),
+                                 getLoopAngles(SURFACE_SWELL_CYCLES));
+  float4 waves = sampleWaveNoise(plane, float2(WAVE_FREQUENCY),
+                                 swell + getLoopAngles(CAUSTIC_CYCLES));
   // Bright lines follow the zero crossings of two fields, and are brightest where they intersect.
   float2 fields = waves.xz + waves.yw;
-  float2 lines = 1.0 / (fields * fields * 9.0 + 1.0);
+  float2 lines = LINE_WIDTH_SQUARED / (fields * fields + LINE_WIDTH_SQUARED);
   float fade = smoothstep(0.0, SURFACE_DEPTH, SURFACE_DEPTH - point.y);
-  return ((lines.x + lines.y) * 0.3 + lines.x * lines.y - 0.32) * fade * 0.22;
+  return ((lines.x + lines.y) * LINE_WEIGHT + lines.x * lines.y - MEAN_PATTERN) * fade * INTENSITY;
 }
 
 // Returns the intensity of the marine snow, with one particle per grid cell.
@@ -81,138 +72,105 @@ float getSnowIntensity(float2 position) {
   float2 grid = position / SNOW_CELL_SIZE;
   grid.y = mod(grid.y - phase * SNOW_ROW_COUNT, SNOW_ROW_COUNT);
   float4 random = hashCell(floor(grid));
-  float centerDistance = length(getParticleOffset(grid, random, SNOW_EXTENT));
-  return max(random.z - centerDistance / SNOW_EXTENT, 0.0) * random.w;
+  return max(random.z - length(getParticleOffset(grid, random, SNOW_EXTENT)) / SNOW_EXTENT, 0.0) *
+         random.w;
 }
 
-// Draws a school of fish, one per grid cell. point is in canvas heights from the school's center.
-float3 drawSchool(float3 color, float2 point) {
-  float2 grid = float2(point.x, point.y + sin(point.x * 7.0 + 0.6) * 0.022) / FISH_CELL_SIZE;
-  float rowIndex = floor(grid.y);
-  grid.x = mod(grid.x + rowIndex * 0.37 - phase * FISH_COLUMN_COUNT, FISH_COLUMN_COUNT);
-  float4 random = hashCell(floor(grid));
-  // The body spans x from -0.6 to 1 and the tail from -1 to -0.6.
-  float2 fishPoint = getParticleOffset(grid, random, 0.3) / mix(0.19, 0.3, random.z);
-  float halfHeight = max((fishPoint.x + 0.7) * (1.0 - fishPoint.x), (-0.55 - fishPoint.x) * 1.2);
-  float coverage = saturate(min(halfHeight - abs(fishPoint.y), fishPoint.x + 1.1) * 4.0);
-  // Three schools per period, each thinning toward its outer rows.
-  float density = 0.55 + 0.45 * sin(floor(grid.x) * (TAU * 3.0 / FISH_COLUMN_COUNT));
-  float isPresent = step(random.w + abs(rowIndex + 0.5) * 0.36, density * 1.25);
-  return mix(color, REEF_COLOR, coverage * isPresent * 0.55);
+// Draws a far and a near kelp stalk. rootOffsets is in grid cells, and tipOffsets is the height
+// above each stalk's tip.
+float3 drawStalks(float3 color, float2 rootOffsets, float2 tipOffsets, float2 random) {
+  const float2 BLADE_FREQUENCIES = float2(38.0, 25.0);
+  const float SWAY_FREQUENCY = 13.0;
+  const float SHARPNESS = 0.018;
+  // Lengths in cells.
+  const float SWAY_AMPLITUDE = 0.1;
+  const float STALK_HALF_WIDTH = 0.009;
+  const float MIN_BLADE_LENGTH = 0.2;
+  const float BLADE_LENGTH_VARIATION = 0.16;
+  // Slopes and lengths in blade intervals.
+  const float BLADE_RISE = 5.4;
+  const float CURRENT_SKEW = 1.3;  // Blades lie flatter on the downstream side.
+  const float FLUTTER_FREQUENCY = 21.0;
+  const float FLUTTER_AMPLITUDE = 0.17;
+  const float TIP_CLEARANCE = 0.25;
+  float2 angles = random * TAU + tipOffsets * SWAY_FREQUENCY - getLoopAngle(KELP_CYCLES);
+  float2 offsets = rootOffsets + sin(angles) * SWAY_AMPLITUDE;
+  float2 distances = abs(offsets);
+  // Each integer interval of blades is one blade, and 0 is the top. Blades alternate sides.
+  float2 blades = tipOffsets * BLADE_FREQUENCIES - distances * BLADE_RISE + offsets * CURRENT_SKEW +
+                  sin(distances * FLUTTER_FREQUENCY + angles * 2.0) * FLUTTER_AMPLITUDE +
+                  step(0.0, offsets) * 0.5;
+  float2 progress = distances /
+      (fract(floor(blades) * GOLDEN_RATIO + random) * BLADE_LENGTH_VARIATION + MIN_BLADE_LENGTH);
+  float2 margins = max(progress - progress * progress - abs(fract(blades) - 0.5),
+                       (STALK_HALF_WIDTH - distances) * BLADE_RISE);
+  float2 coverage = saturate(min(margins, -TIP_CLEARANCE - blades) * (resolution.y * SHARPNESS) +
+                             0.5);
+  return mix(mix(color, FAR_KELP_COLOR, coverage.x),
+             KELP_TIP_COLOR + KELP_LIGHT_PER_HEIGHT * tipOffsets.y, coverage.y);
 }
 
-// Returns the light from the bell. edgeDistance is the height above its lower edge in bell radii.
-float3 shadeBell(float2 point, float edgeDistance, float radius) {
-  float radial = length(point * float2(1.0, 1.1));
-  float coverage = saturate(min(1.0 - radial, edgeDistance) * radius);
-  float longitude = point.x * inversesqrt(max(1.0 - point.y * point.y * 1.2, 0.02));
-  float canals = smoothstep(0.7, 1.0, cos(longitude * 16.0)) * radial;
-  float rim = 0.5 * pow(radial, 8.0) + 0.4 * exp(edgeDistance * -15.0);
-  float2 organOffset = (point + float2(0.0, 0.28)) * float2(2.0, 3.4);
-  float organ = exp(-dot(organOffset, organOffset));
-  return (BELL_COLOR * (0.03 + rim + 0.12 * canals) + ORGAN_COLOR * organ) * coverage;
+// Draws a far and a near grid with one kelp stalk per cell, taller toward the side edges. The grids
+// start at opposite edges, which frames any canvas without mirroring it.
+float3 drawKelp(float3 color, float2 point, float halfWidth) {
+  const float2 EDGE_COLUMNS = float2(23.2, 8.36);  // Grid coordinate at each starting edge.
+  const float2 STALK_SPACINGS = float2(0.088, 0.138);
+  const float MIN_HEIGHT_SCALE = 0.45;
+  float2 columns = (point.x + float2(-halfWidth, halfWidth)) / STALK_SPACINGS + EDGE_COLUMNS;
+  float2 random = fract(floor(columns) * GOLDEN_RATIO);
+  float2 rootOffsets = fract(columns) - 0.5;
+  float2 edgeWeights = min(abs(point.x - rootOffsets * STALK_SPACINGS) / halfWidth, 1.0);
+  float2 tipOffsets = point.y - (edgeWeights * edgeWeights * EDGE_KELP_GAIN + CENTER_KELP_HEIGHT) *
+                                    (random * (1.0 - MIN_HEIGHT_SCALE) + MIN_HEIGHT_SCALE);
+  return min(tipOffsets.x, tipOffsets.y) < KELP_OVERHANG.y
+      ? drawStalks(color, rootOffsets, tipOffsets, random)
+      : color;
 }
 
-// Returns the light from four tentacles and four oral arms.
-float3 shadeTentacles(float2 point, float pulseAngle, float radius) {
-  const float4 TENTACLE_ROOTS = float4(-0.85, -0.42, 0.45, 0.86);
-  const float4 TENTACLE_LENGTHS = float4(4.6, 5.6, 5.2, 4.2);
-  const float4 ARM_ROOTS = float4(-0.2, -0.06, 0.08, 0.2);
-  const float4 ARM_LENGTHS = float4(2.4, 3.4, 3.0, 2.2);
-  float4 swayAngles = point.y * float4(1.5, 1.9, 1.3, 1.7) + float4(0.0, 1.2, 2.1, 3.9);
-  float4 sway = sin(swayAngles - pulseAngle) * (point.y * 0.07);
-  float4 ruffles = sin(point.y * float4(13.0, 17.0, 11.0, 15.0) - pulseAngle) * 0.035;
-  float4 tentacleDistances = abs(point.x - TENTACLE_ROOTS * (1.0 - point.y * 0.09) - sway);
-  float4 armDistances = abs(point.x - ARM_ROOTS - sway.wzyx - ruffles);
-  float tentacles = dot(max(0.55 - tentacleDistances * (radius * 0.7), 0.0),
-                        max(1.0 - point.y / TENTACLE_LENGTHS, 0.0));
-  float arms = dot(max(1.0 - armDistances * 11.0, 0.0), max(1.0 - point.y / ARM_LENGTHS, 0.0));
-  return BELL_COLOR * tentacles + ARM_COLOR * arms;
-}
-
-// Returns the light from a jellyfish. boundsPoint is inside the unit circle; radius is the bell
-// radius in dp.
-float3 shadeJellyfish(float2 boundsPoint, float radius, float pulseOffset) {
-  float2 point = boundsPoint * JELLYFISH_BOUNDS_RADII + float2(0.0, BELL_OFFSET);
-  float fade = 1.0 - dot(boundsPoint, boundsPoint);
-  float3 glow = JELLYFISH_GLOW_COLOR * (fade * fade / (dot(point, point) * 0.7 + 0.8));
-  float pulseAngle = getLoopAngle(PULSE_CYCLES) + pulseOffset;
-  point.x /= sin(pulseAngle - point.y * 1.4) * 0.09 + 1.0;
-  float edgeDistance = cos(point.x * 22.0) * 0.015 - point.x * point.x * 0.16 - point.y + 0.25;
-  bool isBelowBell = edgeDistance <= 0.0 && abs(point.x) < 1.1;
-  return glow + (edgeDistance > 0.0 ? shadeBell(point, edgeDistance, radius) : BLACK) +
-         (isBelowBell ? shadeTentacles(point, pulseAngle, radius) : BLACK);
-}
-
-// Returns the light from both jellyfish. position is relative to the canvas center.
-float3 shadeJellyfishPair(float2 position, float unit) {
-  float4 drift = sin(getLoopAngles(DRIFT_CYCLES)) * DRIFT_AMPLITUDES;
-  float4 offsets = (position.xyxy - (JELLYFISH_CENTERS + drift) * resolution.xyxy) / unit;
-  float4 tilted = offsets + offsets.yxwz * (JELLYFISH_TILT * float4(1.0, -1.0, 1.0, -1.0));
-  float4 points = tilted / (BELL_RADII.xxyy * JELLYFISH_BOUNDS_RADII.xyxy);
-  return (length(points.xy) < 1.0 ? shadeJellyfish(points.xy, BELL_RADII.x * unit, 0.0) : BLACK) +
-         (length(points.zw) < 1.0 ? shadeJellyfish(points.zw, BELL_RADII.y * unit, 2.0) * 0.55
-                                  : BLACK);
-}
-
-// Returns the coverage of four kelp stalks. offsets holds the horizontal distance from each root
-// and y the height above the bottom edge, both in blade spacings.
-float4 getKelpCoverage(float4 offsets, float y) {
-  const float4 STALK_PHASES = float4(0.0, 0.37, 0.61, 0.83);
-  const float STALK_HALF_WIDTH = 0.03;
-  float4 sway = sin(y * 0.55 - getLoopAngle(KELP_CYCLES) + STALK_PHASES * 4.0);
-  float4 stalkOffsets = sway * (y * 0.045) + offsets;
-  float4 distances = abs(stalkOffsets);
-  // Each integer interval of blades is one blade. Blades alternate sides and curve upward.
-  float4 blades = y - distances * (distances * 1.3 + 1.2) + sin(distances * 9.0 + y * 2.0) * 0.09 +
-                  step(0.0, stalkOffsets) * 0.5 + STALK_PHASES;
-  float4 bladeMargins = distances * (1.3 - distances * 1.5) - abs(fract(blades) - 0.5);
-  float4 margins = min(max(bladeMargins, (STALK_HALF_WIDTH - distances) * 3.0),
-                       KELP_BLADE_COUNTS - 0.15 - blades);
-  return saturate(margins * (resolution.y * KELP_BLADE_SPACING * 0.55) + 0.5);
-}
-
-// Draws the kelp beside a side edge. point is in blade spacings from the bottom corner, y up.
-float3 drawKelp(float3 color, float2 point) {
-  float4 coverage = getKelpCoverage(point.x - KELP_ROOTS, point.y);
-  color = mix(color, FAR_KELP_COLOR, max(coverage.x, coverage.y) * 0.85);
-  return mix(color, NEAR_KELP_COLOR, max(coverage.z, coverage.w));
-}
-
-// Draws the far and near reefs. point is in canvas heights from the bottom center, y up.
+// Draws the far and near reefs. point is measured from the bottom center, y up.
 float3 drawReefs(float3 color, float2 point) {
   const float4 BOULDER_FREQUENCIES = float4(7.0, 19.0, 47.0, 113.0);
   const float4 BOULDER_HEIGHTS = float4(0.06, 0.024, 0.009, 0.003);
+  // Components: far, near.
+  const float2 SEEDS = float2(0.4, -0.7);
+  const float2 BASES = float2(0.084, 0.02);
+  const float2 EDGE_WIDTHS = float2(0.005, 0.002);
+  const float NEAR_OPACITY = 0.5;
   float4 angles = point.x * BOULDER_FREQUENCIES;
-  float2 heights = float2(dot(abs(sin(angles + 0.4)), BOULDER_HEIGHTS) + 0.11,
-                          dot(abs(sin(angles - 0.7)), BOULDER_HEIGHTS) + 0.035);
-  float2 coverage = smoothstep(float2(0.0), float2(0.006, 0.002), heights - point.y);
-  return mix(color, REEF_COLOR, dot(coverage, float2(point.y * 2.0, 0.7)));
+  float2 heights = float2(dot(abs(sin(angles + SEEDS.x)), BOULDER_HEIGHTS),
+                          dot(abs(sin(angles + SEEDS.y)), BOULDER_HEIGHTS)) + BASES;
+  float2 coverage = saturate((heights - point.y) / EDGE_WIDTHS);
+  return mix(color, REEF_COLOR, dot(coverage, float2(point.y * 2.0, NEAR_OPACITY)));
+}
+
+// Draws the caustics and the rays below them. point is measured from the top center.
+float3 drawSurface(float3 color, float2 point) {
+  return drawRays(color + getCausticIntensity(point) * SUNLIGHT_COLOR,
+                  (point - float2(0.0, RAY_DEPTH)) / RAY_HALF_SPAN);
+}
+
+// Draws the reefs, jellyfish and kelp. point is measured from the bottom center, y up.
+float3 drawDepths(float3 color, float2 point) {
+  color = point.y < MAX_REEF_HEIGHT ? drawReefs(color, point) : color;
+  color = point.y > MIN_JELLYFISH_HEIGHT ? drawJellyfishColumns(color, point) : color;
+  float halfWidth = resolution.x / resolution.y * 0.5;
+  float maxEdgeWeight = min((abs(point.x) + KELP_OVERHANG.x) / halfWidth, 1.0);
+  return point.y < maxEdgeWeight * maxEdgeWeight * EDGE_KELP_GAIN +
+         (CENTER_KELP_HEIGHT + KELP_OVERHANG.y)
+      ? drawKelp(color, point, halfWidth)
+      : color;
 }
 
 half4 main(float2 position) {
-  float unit = getSceneUnit();
-  float2 point = (position - resolution * float2(0.5, 0.0)) / unit;
-  float2 centered = position - resolution * 0.5 + float2(0.0, getParallax() * FOREGROUND_PARALLAX);
-  float2 seabedPoint = centered / resolution.y * float2(1.0, -1.0) + float2(0.0, 0.5);
-
-  float sunlight = getShaftIntensity(point) +
-                   (point.y < SURFACE_DEPTH ? getCausticIntensity(point) : 0.0);
-  float3 color = mix(DEEP_COLOR, SHALLOW_COLOR, seabedPoint.y * seabedPoint.y);
-  color = seabedPoint.y < MAX_REEF_HEIGHT ? drawReefs(color, seabedPoint) : color;
-  color += (sunlight + getSnowIntensity(centered)) * SUNLIGHT_COLOR;
-  float2 schoolPoint = seabedPoint - float2(0.0, 1.0 - SCHOOL_Y);
-  color = abs(schoolPoint.y) < SCHOOL_HALF_HEIGHT ? drawSchool(color, schoolPoint) : color;
-  color += abs(centered.y / unit - JELLYFISH_BAND_CENTER) < JELLYFISH_BAND_HALF_HEIGHT
-      ? shadeJellyfishPair(centered, unit)
-      : BLACK;
-
-  // The right kelp bed is the left bed mirrored and lowered.
-  float2 kelpPoint = float2((resolution.x * 0.5 - abs(centered.x)) / resolution.y,
-                            seabedPoint.y + (centered.x > 0.0 ? RIGHT_KELP_OFFSET : 0.0));
-  color = dot(kelpPoint, 1.0 / KELP_BOUNDS_SIZE) < 1.0 && kelpPoint.x < MAX_KELP_X
-      ? drawKelp(color, kelpPoint / KELP_BLADE_SPACING)
+  float2 point = (position - resolution * float2(0.5, 0.0)) / resolution.y;
+  float2 scrolledPoint = float2(point.x, 1.0 - point.y - getParallax() * FOREGROUND_PARALLAX);
+  float3 color = mix(SHALLOW_COLOR, DEEP_COLOR, point.y * (2.0 - point.y)) +
+                 (getShaftIntensity(point) + getSnowIntensity(position)) * SUNLIGHT_COLOR;
+  color = point.y < SURFACE_DEPTH ? drawSurface(color, point) : color;
+  color = abs(scrolledPoint.y - SCHOOL_HEIGHT) < SCHOOL_HALF_HEIGHT
+      ? drawSchools(color, scrolledPoint - float2(0.0, SCHOOL_HEIGHT))
       : color;
+  color = scrolledPoint.y < MAX_JELLYFISH_HEIGHT ? drawDepths(color, scrolledPoint) : color;
   return ditherColor(color, position);
 }
 `;
