@@ -1,8 +1,8 @@
 import type { NativeAppearance } from '@/services/nativeAppearance';
+import { noop } from 'es-toolkit';
 
-/** react-native-web has no `Appearance.setColorScheme`. CSS themes the browser's own controls. */
-export const browserAppearance: NativeAppearance = {
-  setColorScheme: (colorScheme) => {
-    document.documentElement.style.colorScheme = colorScheme === 'dark' ? 'dark' : 'light dark';
-  },
-};
+/**
+ * react-native-web has no `Appearance.setColorScheme`. CSS `color-scheme` is no substitute, because
+ * it makes the editor's transparent iframe opaque.
+ */
+export const browserAppearance: NativeAppearance = { setColorScheme: noop };
