@@ -48,5 +48,8 @@ export async function captureScreenshot(page, name) {
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
-  await page.screenshot({ path: `screenshots/${name}.png` });
+  await page.screenshot({
+    path: `screenshots/${name}.png`,
+    style: '.__expo_fast_refresh { display: none }',
+  });
 }
