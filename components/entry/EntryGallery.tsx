@@ -48,8 +48,8 @@ export function EntryGallery({ entry }: { entry: EntryDetail }): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { width: '100%', gap: TILE_GAP, overflow: 'hidden', borderRadius: radii.card },
-  horizontalFrame: { flexDirection: 'row', aspectRatio: 1.9 },
-  firstTile: { width: '100%', aspectRatio: 1.9 },
+  horizontalFrame: { flexDirection: 'row', aspectRatio: 2 },
+  firstTile: { width: '100%', aspectRatio: 2 },
   rows: { gap: TILE_GAP },
   row: { width: '100%', flexDirection: 'row', gap: TILE_GAP },
   fill: { flex: 1 },

@@ -9,6 +9,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { spacing } from '@/constants/theme';
 import { useEntryView } from '@/hooks/entry/useEntryView';
 import { useFormatter } from '@/hooks/useFormatter';
+import { usePaneWidth } from '@/hooks/usePaneWidth';
 import { ScrollOffsetContext } from '@/hooks/useScreenScroll';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -18,6 +19,7 @@ import { EntryContent } from './EntryContent';
 import { EntryPager } from './EntryPager';
 
 const PANE_MARGIN = 48;
+const MIN_WIDTH_FOR_SIDEBAR = 720;
 
 interface EntryPaneProps {
   entryId: string;
@@ -30,6 +32,7 @@ interface EntryPaneProps {
 export function EntryPane({ entryId, onSelectEntry, onDeleted }: EntryPaneProps): ReactNode {
   const { formatDate, formatTime } = useFormatter();
   const insets = useSafeAreaInsets();
+  const isWide = usePaneWidth() >= MIN_WIDTH_FOR_SIDEBAR;
   const listOrder = useSettings((settings) => settings.timelineOrder);
   const { query, deleteWithUndo } = useEntryView(entryId, onDeleted);
   // The screen's own scroll offset belongs to the list pane.
@@ -51,7 +54,11 @@ export function EntryPane({ entryId, onSelectEntry, onDeleted }: EntryPaneProps)
               </View>
               <DeleteEntryButton key={entry.id} entry={entry} onConfirm={deleteWithUndo} />
             </View>
-            <EntryContent entry={entry} contentContainerStyle={styles.content} />
+            <EntryContent
+              entry={entry}
+              hasSidebar={isWide && entry.stories.length > 0}
+              contentContainerStyle={styles.content}
+            />
             <ActionBar layout="end">
               <View style={styles.actions}>
                 <EntryPager entry={entry} listOrder={listOrder} onSelectEntry={onSelectEntry} />

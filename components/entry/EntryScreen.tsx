@@ -8,6 +8,8 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useEntryView } from '@/hooks/entry/useEntryView';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { DateStyle } from '@/models/formatter';
+import type { LocalDate } from '@/models/localDate';
 
 import { DeleteEntryButton } from './DeleteEntryButton';
 import { EditEntryButton } from './EditEntryButton';
@@ -19,8 +21,13 @@ function selectEntry(entryId: string): void {
   router.setParams({ entryId });
 }
 
+/** A date of another year includes that year, which leaves no room for full names. */
+function getTitleStyle(localDate: LocalDate, today: LocalDate): DateStyle {
+  return localDate.slice(0, 4) === today.slice(0, 4) ? 'longWithWeekday' : 'shortWithWeekday';
+}
+
 export function EntryScreen({ entryId }: { entryId: string }): ReactNode {
-  const { formatDate, formatTime } = useFormatter();
+  const { formatDate, formatTime, today } = useFormatter();
   const { query, deleteWithUndo } = useEntryView(entryId, navigateBack);
 
   return (
@@ -29,7 +36,7 @@ export function EntryScreen({ entryId }: { entryId: string }): ReactNode {
         {(entry) => (
           <>
             <ScreenHeader
-              title={formatDate(entry.localDate, 'longWithWeekday')}
+              title={formatDate(entry.localDate, getTitleStyle(entry.localDate, today))}
               subtitle={`${formatTime(entry)} · ${entry.projectName}`}
               trailing={<DeleteEntryButton entry={entry} onConfirm={deleteWithUndo} />}
             />

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { radii, spacing, type TextVariant } from '@/constants/theme';
+import { fonts, radii, spacing, type TextVariant } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { NoteRow, NoteRowKind } from '@/models/noteRows';
 
 import { NoteSpan } from './NoteSpan';
 
-const LIST_INDENT = 22;
+const LIST_INDENT = 26;
 /** Deeper lists stop indenting, so that their text keeps a readable width. */
 const MAX_INDENT_DEPTH = 6;
 
@@ -37,7 +37,7 @@ export function NoteRowView({ row }: { row: NoteRow }): ReactNode {
           aria-hidden={marker === 'bullet'}
           variant="bodyLarge"
           color="accent"
-          style={[styles.marker, { writingDirection: direction }]}
+          style={[styles.marker, styles[direction], marker === 'bullet' && styles.bullet]}
         >
           {marker === 'bullet' ? '•' : `${formatNumber(marker)}.`}
         </AppText>
@@ -62,7 +62,8 @@ const useStyles = createStyleHook(({ palette }) => ({
   row: { flexDirection: 'row', paddingVertical: spacing.xs },
   listRow: { paddingVertical: 2 },
   reversed: { flexDirection: 'row-reverse' },
-  marker: { minWidth: LIST_INDENT, paddingHorizontal: 3, textAlign: 'center' },
+  marker: { minWidth: LIST_INDENT, paddingHorizontal: 2 },
+  bullet: { paddingHorizontal: 6, fontFamily: fonts.sansSemiBold, fontSize: 20 },
   text: { flex: 1 },
   title: { marginBottom: -2 },
   heading: { marginTop: 6, marginBottom: -2 },

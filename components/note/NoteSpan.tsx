@@ -58,6 +58,7 @@ export function NoteSpan({ node, rowKind }: NoteSpanProps): ReactNode {
 const useStyles = createStyleHook(({ palette }) => ({
   inlineCode: {
     fontSize: typography.code.fontSize,
+    borderRadius: 4,
     color: palette.accent,
     backgroundColor: palette.accentMuted,
   },

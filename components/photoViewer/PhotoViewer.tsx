@@ -18,7 +18,7 @@ import { ThumbnailStrip } from './ThumbnailStrip';
 import { ViewerFooter } from './ViewerFooter';
 import { ViewerPhoto } from './ViewerPhoto';
 
-const MAX_SCALE = 4;
+const MAX_SCALE = 3;
 /** A decoded full-size photo takes up to 16 MB, so only the adjacent ones are mounted. */
 const MOUNTED_PHOTO_COUNT = 3;
 
@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    backgroundColor: applyAlpha(fixedColors.photoViewer, 0.72),
+    backgroundColor: applyAlpha(fixedColors.photoViewer, 0.8),
   },
   header: { top: 0 },
   footer: { bottom: 0 },

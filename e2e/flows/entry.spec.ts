@@ -1,10 +1,24 @@
 import { expect, openApp, test } from '@/e2e/support/preview';
 
+const DRAG_STEP_COUNT = 80;
+const DRAG_STEP_SECONDS = 0.004;
+
+/** The gallery picks its axis from the initial velocity, which needs dense, evenly timed events. */
 async function dragPointer(page, [startX, startY], [endX, endY]) {
-  await page.mouse.move(startX, startY);
-  await page.mouse.down();
-  await page.mouse.move(endX, endY, { steps: 12 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const startTime = Date.now() / 1000;
+  const dispatchEvent = (type, step) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      x: startX + ((endX - startX) * step) / DRAG_STEP_COUNT,
+      y: startY + ((endY - startY) * step) / DRAG_STEP_COUNT,
+      timestamp: startTime + step * DRAG_STEP_SECONDS,
+    });
+
+  await dispatchEvent('mousePressed', 0);
+  for (let step = 1; step < DRAG_STEP_COUNT; step += 1) await dispatchEvent('mouseMoved', step);
+  await dispatchEvent('mouseReleased', DRAG_STEP_COUNT);
 }
 
 test('finds an entry and browses its photos with gestures', async ({ page }) => {

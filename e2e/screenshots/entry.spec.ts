@@ -6,6 +6,11 @@ function getLampEntryPath(title) {
   return getEntryPath(getSampleId('Walnut Desk Lamp', title));
 }
 
+async function openLampEntry(page, title) {
+  await navigateTo(page, getLampEntryPath(title));
+  await page.getByRole('heading', { name: title }).waitFor();
+}
+
 test('Entry View', async ({ page }) => {
   await openApp(page, getLampEntryPath('Dimmer, solved'), { scenario: 'sample' });
   await page.getByText('What changed').waitFor();
@@ -14,18 +19,19 @@ test('Entry View', async ({ page }) => {
   await captureScreenshot(page, 'entry/light');
   await page.emulateMedia({ colorScheme: 'dark' });
 
-  await navigateTo(page, getLampEntryPath('Leave it alone'));
+  await openLampEntry(page, 'Leave it alone');
   await captureScreenshot(page, 'entry/text-only');
-  await navigateTo(page, getLampEntryPath('Glue-up'));
+  await openLampEntry(page, 'Glue-up');
   await captureScreenshot(page, 'entry/one-photo');
   await page.getByRole('button', { name: 'Delete entry' }).click();
   await captureScreenshot(page, 'entry/delete');
   await page.getByRole('button', { name: 'Keep entry' }).click();
 
   await navigateTo(page, getEntryPath('missing'));
+  await page.getByText('Nothing here').waitFor();
   await captureScreenshot(page, 'entry/not-found');
 
-  await navigateTo(page, getLampEntryPath('First light'));
+  await openLampEntry(page, 'First light');
   await page.setViewportSize({ width: 320, height: 568 });
   await captureScreenshot(page, 'entry/small-phone');
   await page.setViewportSize({ width: 1180, height: 820 });
@@ -38,6 +44,7 @@ test('Entry View', async ({ page }) => {
   await captureScreenshot(page, 'entry/viewer-zoomed');
 
   await navigateTo(page, getEntryPath(getSampleId('Dutch Tool Chest', 'What has to fit')));
+  await page.getByText('This note has another version').waitFor();
   await captureScreenshot(page, 'entry/conflict-notice');
   await page.getByRole('button', { name: 'Review' }).click();
   await captureScreenshot(page, 'entry/conflict-sheet');
