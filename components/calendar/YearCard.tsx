@@ -46,6 +46,18 @@ export const YearCard = memo(function YearCard({
 
   return (
     <Card style={{ paddingHorizontal: gap }}>
+      <ShadeLegend />
+      <Divider />
+      <View style={[styles.grid, { gap: gap / 2 }]}>
+        {chunk(months, columnCount).map((rowMonths, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {rowMonths.map((month, columnIndex) => (
+              <MonthTile key={columnIndex} month={month} width={monthWidth} onSelect={onSelect} />
+            ))}
+          </View>
+        ))}
+      </View>
+      <Divider />
       <View style={styles.totals}>
         {entryCount > 0 ? (
           <>
@@ -61,18 +73,6 @@ export const YearCard = memo(function YearCard({
           </AppText>
         )}
       </View>
-      <Divider />
-      <View style={[styles.grid, { gap }]}>
-        {chunk(months, columnCount).map((rowMonths, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            {rowMonths.map((month, columnIndex) => (
-              <MonthTile key={columnIndex} month={month} width={monthWidth} onSelect={onSelect} />
-            ))}
-          </View>
-        ))}
-      </View>
-      <Divider />
-      <ShadeLegend />
     </Card>
   );
 });
@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.lg,
   },
-  grid: { paddingTop: spacing.md, paddingBottom: spacing.lg },
+  grid: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
 });
