@@ -27,7 +27,7 @@ interface Framing {
 const FRAMINGS: Record<AnimatedThemeId, Record<StillFormat, Framing>> = {
   topography: {
     landscape: { width: 400, height: 380, x: 40, y: 0 },
-    square: { width: 200, height: 230, x: 0, y: 0 },
+    square: { width: 200, height: 300, x: 26, y: 0 },
   },
   rainbow: {
     landscape: { width: 400, height: 270, x: 20, y: 42 },
@@ -42,7 +42,7 @@ const FRAMINGS: Record<AnimatedThemeId, Record<StillFormat, Framing>> = {
     square: { width: 200, height: 230, x: 20, y: 60 },
   },
   oceanDeep: {
-    landscape: { width: 440, height: 340, x: 0, y: 12 },
+    landscape: { width: 360, height: 280, x: 0, y: 6 },
     square: { width: 260, height: 360, x: 55, y: 70 },
   },
   forest: {

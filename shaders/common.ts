@@ -71,6 +71,13 @@ float4 hashCell(float2 cell) {
   return fract(key * key * HASH_MULTIPLIERS);
 }
 
+// Returns two pseudo-random values in [0, 1) for each of the grid cells cells.xy and cells.zw.
+float4 hashCellPair(float4 cells) {
+  float4 terms = cells * CELL_KEY_STRIDES.xyxy;
+  float4 keys = fract(terms + terms.yxwz);
+  return fract(keys * keys * HASH_MULTIPLIERS);
+}
+
 // Returns one pseudo-random value in [0, 1) for each of four integer indices.
 float4 hashIndices(float4 indices) {
   float4 keys = fract(indices * INDEX_KEY_STRIDES);

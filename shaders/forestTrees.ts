@@ -13,12 +13,12 @@ const float4 VALLEY_OPACITIES = float4(0.0, 0.02, 0.1, 0.6);
 const float4 MIST_START_DEPTHS = float4(0.01, 0.025, 0.04, 0.1);
 const float4 MIST_END_DEPTHS = float4(0.11, 0.13, 0.18, 0.28);
 const float MIST_DISPLACEMENT = 0.012;
-const float SOLID_ROW_DEPTH = 1.25;  // Tree heights below a row's top at which it has no gaps.
+const float SOLID_ROW_DEPTH = 1.18;  // Tree heights below a row's top at which it has no gaps.
 
 // The trunks of the spruces stand on the side edges of the canvas.
 const float LEFT_SPRUCE_TIP_Y = -0.36;
 const float RIGHT_SPRUCE_TIP_Y = -0.07;
-const float MAX_CROWN_RADIUS = 0.17;  // Limit that the radius approaches with depth.
+const float MAX_CROWN_RADIUS = 0.162;  // Limit that the radius approaches with depth.
 const float HALF_RADIUS_DEPTH = 0.62;  // Depth below the tip at which it is half of that limit.
 const float TRUNK_RADIUS = 0.1;  // Crown radii.
 const float WIND_CYCLES = 17.0;

@@ -25,6 +25,7 @@ const float4 CAUSTIC_CYCLES = float4(-7, 8, 10, -6);
 
 const float SNOW_CELL_SIZE = 28.0;  // dp
 const float SNOW_ROW_COUNT = 13.0;  // Period of the pattern, and rows that it sinks per loop.
+const float SNOW_INTENSITY = 0.62;
 const float SNOW_EXTENT = 0.07;  // Maximum particle radius as a fraction of its cell.
 
 const float MAX_REEF_HEIGHT = 0.18;
@@ -73,7 +74,7 @@ float getSnowIntensity(float2 position) {
   grid.y = mod(grid.y - phase * SNOW_ROW_COUNT, SNOW_ROW_COUNT);
   float4 random = hashCell(floor(grid));
   return max(random.z - length(getParticleOffset(grid, random, SNOW_EXTENT)) / SNOW_EXTENT, 0.0) *
-         random.w;
+         random.w * SNOW_INTENSITY;
 }
 
 // Draws a far and a near kelp stalk. rootOffsets is in grid cells, and tipOffsets is the height

@@ -33,6 +33,7 @@ const float MEDIUM_STAR_CELL_SIZE = 19.0;  // dp
 const float BRIGHT_STAR_CELL_SIZE = 98.0;  // dp
 const float MEDIUM_STAR_RADIUS = 0.72;  // dp
 const float BRIGHT_STAR_RADIUS = 2.0;  // dp
+const float HEADER_STAR_RADIUS = 0.9;  // dp. Larger stars lower the contrast of header text.
 const float STAR_EXTENT = 0.13;  // Radius of a star's glow as a fraction of its cell.
 const float MIN_TWINKLE_CYCLES = 20.0;
 const float MAX_TWINKLE_CYCLES = 60.0;
@@ -96,31 +97,44 @@ float3 shadeGalaxy(float2 position, float normalOffset, float warmth, float unit
   return (coreColor * (halo * profile) + GALAXY_HALO_COLOR + getFaintStarLight(position)) * density;
 }
 
-// Returns the light from one star. offset and maxRadius are in dp; falloff is 1 at the center.
-float3 shadeStar(float2 offset, float falloff, float4 random, float maxRadius) {
+// Returns the light from one star. cellOffset is in cells; cellSize and maxRadius are in dp.
+float3 shadeStar(float2 grid, float2 cellOffset, float cellSize, float maxRadius) {
   const float MIN_SIZE = 0.3;
   const float CORE_RADIUS_SQUARED = 0.25;
   const float SPIKE_INTENSITY = 0.2;
   const float SPIKE_FALLOFF = 0.32;  // Per dp across a spike.
   const float MAX_INTENSITY = 1.2;
+  const float HEADER_BOTTOM_Y = 0.28;  // Fraction of the canvas height, as is the next value.
+  const float FULL_SIZE_Y = 0.4;
+  float4 random = hashCell(floor(grid.yx));
+  float2 offset = cellOffset * cellSize;
+  float falloff = 1.0 - length(cellOffset) / STAR_EXTENT;
   float cycleCount = floor(mix(MIN_TWINKLE_CYCLES, MAX_TWINKLE_CYCLES, random.x));
   float twinkle = sin(getLoopAngle(cycleCount) + random.y * TAU) * TWINKLE_AMPLITUDE +
                   (1.0 - TWINKLE_AMPLITUDE);
-  float radius = maxRadius * mix(MIN_SIZE, 1.0, random.z * random.z) * twinkle;
+  float y = grid.y * cellSize / resolution.y + GALAXY_CENTER.y;
+  float radiusLimit = mix(HEADER_STAR_RADIUS, BRIGHT_STAR_RADIUS,
+                          smoothstep(HEADER_BOTTOM_Y, FULL_SIZE_Y, y));
+  float radius = min(maxRadius * mix(MIN_SIZE, 1.0, random.z * random.z), radiusLimit) * twinkle;
   float core = 1.0 / (dot(offset, offset) + CORE_RADIUS_SQUARED);
   float spikes = max(SPIKE_INTENSITY - SPIKE_FALLOFF * min(abs(offset.x), abs(offset.y)), 0.0);
   return mix(HOT_STAR_COLOR, COOL_STAR_COLOR, random.w * random.w) *
          min((core + spikes * falloff * falloff) * radius * radius * falloff, MAX_INTENSITY);
 }
 
-// Returns the light from a grid with one star per cell. cellSize and maxRadius are in dp.
-float3 shadeStarLayer(float2 position, float cellSize, float maxRadius) {
-  float2 grid = position / cellSize;
-  float4 random = hashCell(floor(grid));
-  float2 offset = getParticleOffset(grid, random, STAR_EXTENT);
-  return dot(offset, offset) < STAR_EXTENT * STAR_EXTENT
-      ? shadeStar(offset * cellSize, 1.0 - length(offset) / STAR_EXTENT, random, maxRadius)
+// Returns the light from the medium stars at positions.xy and the bright stars at positions.zw.
+// Each layer is a grid with one star per cell.
+float3 shadeStars(float4 positions) {
+  const float2 CELL_SIZES = float2(MEDIUM_STAR_CELL_SIZE, BRIGHT_STAR_CELL_SIZE);
+  float4 grids = positions / CELL_SIZES.xxyy;
+  float4 offsets = fract(grids) -
+                   (hashCellPair(floor(grids)) * (1.0 - 2.0 * STAR_EXTENT) + STAR_EXTENT);
+  float3 light = length(offsets.xy) < STAR_EXTENT
+      ? shadeStar(grids.xy, offsets.xy, MEDIUM_STAR_CELL_SIZE, MEDIUM_STAR_RADIUS)
       : BLACK;
+  return length(offsets.zw) < STAR_EXTENT
+      ? light + shadeStar(grids.zw, offsets.zw, BRIGHT_STAR_CELL_SIZE, BRIGHT_STAR_RADIUS)
+      : light;
 }
 
 // Returns the light from the current meteor, which starts below the header.
@@ -157,12 +171,11 @@ float3 drawSky(float2 position, float height, float parallax) {
       (abs(normalOffset) < GALAXY_CUTOFF
           ? shadeGalaxy(skyPosition, normalOffset, 1.0 - height, unit)
           : BLACK) +
-      // The galaxy outshines more of the medium stars as it brightens toward the horizon.
-      (abs(normalOffset) + height > 1.0
-          ? shadeStarLayer(skyPosition, MEDIUM_STAR_CELL_SIZE, MEDIUM_STAR_RADIUS)
-          : BLACK) +
-      shadeStarLayer(skyPosition + pan, BRIGHT_STAR_CELL_SIZE, BRIGHT_STAR_RADIUS) +
-      (fract(phase * METEOR_CYCLES) < METEOR_DUTY_CYCLE ? shadeMeteor(position, unit) : BLACK);
+      shadeStars(float4(skyPosition, skyPosition + pan));
+  // The condition depends only on a uniform, so every backend skips the body.
+  if (fract(phase * METEOR_CYCLES) < METEOR_DUTY_CYCLE) {
+    color += shadeMeteor(position, unit);
+  }
   return mix(AIRGLOW_COLOR, color, smoothstep(AIRGLOW_BOTTOM, AIRGLOW_TOP, height));
 }
 

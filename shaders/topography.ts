@@ -9,7 +9,7 @@ const float3 LOWLAND_COLOR = float3(0.062, 0.13, 0.16);
 const float3 UPLAND_COLOR = float3(0.125, 0.135, 0.14);
 const float3 SUMMIT_COLOR = float3(0.26, 0.185, 0.11);
 const float3 BASIN_EDGE_COLOR = float3(0.22, 0.56, 0.60);
-const float3 SUMMIT_EDGE_COLOR = float3(0.80, 0.62, 0.38);
+const float3 SUMMIT_EDGE_COLOR = float3(0.74, 0.57, 0.35);
 // Elevations of the transitions into the lowland, upland and summit colors.
 const float3 TINT_STARTS = float3(-4.2, -1.8, -0.8);
 const float3 TINT_ENDS = float3(-1.4, 0.0, 2.8);
@@ -28,20 +28,20 @@ const float SHADOW_OPACITY = 0.42;
 const float SHADOW_OPACITY_VARIATION = 0.24;
 const float ANTIALIASING_WIDTH = 0.7;  // dp
 const float EDGE_WIDTH = 1.5;  // dp
-const float EDGE_OPACITY = 0.23;
+const float EDGE_OPACITY = 0.21;
 const float EDGE_OPACITY_VARIATION = 0.14;
 
 const float HIGHLIGHT_CYCLES = 10.0;
 const float HIGHLIGHT_ANGLE_PER_TERRACE = 0.55;
 const float HIGHLIGHT_THRESHOLD = 0.7;
-const float HIGHLIGHT_GAIN = 0.7;
+const float HIGHLIGHT_GAIN = 0.55;
 
 const float2 SURVEY_PATH_CYCLES = float2(3, 2);
 const float2 SURVEY_PATH_CENTER = float2(0.5, 0.56);  // Fraction of the canvas.
 const float2 SURVEY_PATH_EXTENT = float2(0.32, 0.2);  // Fraction of the canvas.
 const float SURVEY_LIGHT_RADIUS = 0.33;  // Fraction of the canvas height.
 const float SURVEY_LIGHT_FACE_GAIN = 0.3;
-const float SURVEY_LIGHT_EDGE_GAIN = 1.1;
+const float SURVEY_LIGHT_EDGE_GAIN = 0.8;
 
 const float3 MARK_COLOR = float3(0.13, 0.135, 0.125);
 const float MARK_PARALLAX = 72.0;
