@@ -1,5 +1,4 @@
 import { assetReader } from '@/platform/editor/assetReader';
-import { openSqliteConnection } from '@/platform/openSqliteConnection';
 import { imageEncoder } from '@/platform/photos/imageEncoder';
 import { createDatabase } from '@/services/database/database';
 import { createPhotoStorage, type PhotoDirectory } from '@/services/photos/photoStorage';
@@ -12,7 +11,7 @@ import { browserAppearance } from './browser/browserAppearance';
 import { browserAssetReader } from './browser/browserAssetReader';
 import { createDevDeviceStatus } from './createDevDeviceStatus';
 import { createDevPhotoPicker } from './createDevPhotoPicker';
-import { devOptions } from './devOptions';
+import { openDevConnection } from './openDevConnection';
 import type { ScenarioName } from './scenarios';
 
 const isBrowser = Platform.OS === 'web';
@@ -22,11 +21,7 @@ export function createDevServices(
   scenarioName: ScenarioName,
   photoDirectory: PhotoDirectory,
 ): Services {
-  const database = createDatabase(() =>
-    devOptions.getState().database === 'failing'
-      ? Promise.reject(new Error('The dev option database is "failing"'))
-      : openSqliteConnection(`${scenarioName}.db`),
-  );
+  const database = createDatabase(() => openDevConnection(`${scenarioName}.db`));
   const settingsStore = createSettingsStore(AsyncStorage, `${scenarioName}.settings`);
   const deviceStatus = createDevDeviceStatus();
   const photoStorage = createPhotoStorage(
