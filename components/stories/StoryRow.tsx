@@ -59,6 +59,7 @@ export function StoryRow({ story, showsProject, onLongPress, children }: StoryRo
           <View style={styles.titleLine}>
             <AppText
               variant="heading"
+              numberOfLines={2}
               color={span ? 'textPrimary' : 'textSecondary'}
               style={styles.text}
             >

@@ -24,7 +24,7 @@ interface FactProps {
 function Fact({ value, label, align }: FactProps): ReactNode {
   return (
     <View style={align !== 'center' && styles.outerFact}>
-      <AppText variant="heading" align={align}>
+      <AppText variant="headingSmall" align={align}>
         {value}
       </AppText>
       <AppText variant="caption" color="textTertiary" align={align}>

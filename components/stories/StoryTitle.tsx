@@ -10,26 +10,23 @@ import { useTheme } from '@/hooks/theme/useTheme';
 import type { StoryOverview } from '@/models/story';
 import { isWithinLength } from '@/utils/text';
 
-/** A longer name is set in a smaller size. */
+/** A longer name is set in a smaller size, and on a phone the duration wraps below it. */
 const MAX_DISPLAY_NAME_LENGTH = 16;
 
 export function StoryTitle({ story }: { story: StoryOverview }): ReactNode {
   // The light accent has too little contrast on the story's gradient.
   const overlineColor = useTheme().colorScheme === 'light' ? 'textSecondary' : 'accent';
+  const isLongName = !isWithinLength(story.name, MAX_DISPLAY_NAME_LENGTH);
   return (
     <LabelBacking>
       <View style={styles.row}>
-        <View style={styles.names}>
+        <View style={[styles.names, isLongName && styles.longNames]}>
           <AppText variant="label" color={overlineColor} numberOfLines={1}>
             {story.projectName}
           </AppText>
           <View style={styles.nameLine}>
             <ColorDot color={story.color} size={12} isOutlined={!story.span} />
-            <AppText
-              role="heading"
-              variant={isWithinLength(story.name, MAX_DISPLAY_NAME_LENGTH) ? 'display' : 'title'}
-              style={styles.name}
-            >
+            <AppText role="heading" variant={isLongName ? 'title' : 'display'} style={styles.name}>
               {story.name}
             </AppText>
           </View>
@@ -58,6 +55,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
   },
   names: { flex: 1, minWidth: 170, gap: spacing.xs },
+  longNames: { minWidth: 260 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
   duration: { flexDirection: 'row', alignItems: 'baseline' },

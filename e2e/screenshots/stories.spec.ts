@@ -1,6 +1,6 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { captureScreenshot, expect, navigateTo, openApp, test } from '@/e2e/support/preview';
-import { getProjectPath, getStoryPath, paths } from '@/utils/routes';
+import { getNewEntryPath, getProjectPath, getStoryPath, paths } from '@/utils/routes';
 
 const LAMP = 'Walnut Desk Lamp';
 const DINGHY = 'Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail';
@@ -64,7 +64,25 @@ test('stories of a three-year project', async ({ page }) => {
   await captureScreenshot(page, 'stories/large-project-scrolled');
 });
 
-test('stories without a project', async ({ page }) => {
+test('empty states', async ({ page }) => {
   await openApp(page, paths.stories, { scenario: 'empty' });
   await captureScreenshot(page, 'stories/no-project');
+  await pressButton(page, 'New project');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Desk Lamp');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'New story' })).toBeVisible();
+  await captureScreenshot(page, 'stories/empty');
+  await pressButton(page, 'New story');
+  await captureScreenshot(page, 'stories/editor-new');
+});
+
+test('story picker', async ({ page }) => {
+  await openApp(page, getNewEntryPath({ projectId: getSampleId(LAMP) }), { scenario: 'sample' });
+  await pressButton(page, 'Add a story');
+  await page.getByRole('checkbox', { name: 'Joinery' }).click();
+  await page.getByRole('textbox', { name: 'New story' }).pressSequentially('Photo shoot');
+  await captureScreenshot(page, 'stories/picker');
+  await pressButton(page, 'Create');
+  await expect(page.getByRole('checkbox', { name: 'Photo shoot' })).toBeChecked();
+  await captureScreenshot(page, 'stories/picker-created');
 });
