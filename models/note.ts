@@ -64,6 +64,12 @@ function getPreviewText(block: BlockNode): string {
   return isList ? getBlockText(block).trim().replace(/\n+/g, ' · ') : getBlockText(block);
 }
 
+function abbreviateText(text: string, maxLength: number): string {
+  const line = collapseWhitespace(text);
+  const prefix = truncateGraphemes(line, maxLength);
+  return prefix.length < line.length ? `${prefix.trimEnd()}…` : line;
+}
+
 export function getNoteExcerpt(note: Note): NoteExcerpt {
   const blocks = getDisplayDocument(note).content;
   const heading = blocks.find((block) => block.type === 'heading' && getBlockText(block).trim());
@@ -72,9 +78,7 @@ export function getNoteExcerpt(note: Note): NoteExcerpt {
     .map(getPreviewText)
     .join(' ');
   return {
-    title: heading
-      ? truncateGraphemes(collapseWhitespace(getBlockText(heading)), MAX_TITLE_LENGTH)
-      : null,
-    preview: truncateGraphemes(collapseWhitespace(remainingText), MAX_PREVIEW_LENGTH),
+    title: heading ? abbreviateText(getBlockText(heading), MAX_TITLE_LENGTH) : null,
+    preview: abbreviateText(remainingText, MAX_PREVIEW_LENGTH),
   };
 }

@@ -32,7 +32,7 @@ test('separates list items in the preview', () => {
 });
 
 test('does not split a grapheme at the end of the preview', () => {
-  expect(getNoteExcerpt(buildNote('👩‍🔧'.repeat(300))).preview).toBe('👩‍🔧'.repeat(280));
+  expect(getNoteExcerpt(buildNote('👩‍🔧'.repeat(300))).preview).toBe(`${'👩‍🔧'.repeat(280)}…`);
 });
 
 test('previews the plain text when the rich text is unsupported', () => {
