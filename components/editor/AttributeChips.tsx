@@ -62,7 +62,7 @@ export function AttributeChips({
           leading={<ColorDot color={color} />}
           onPress={onChangeStories}
           style={{
-            borderWidth: 0,
+            borderColor: applyAlpha(color, 0.35),
             backgroundColor: compositeColors(applyAlpha(color, 0.2), palette.surfaceRaised),
           }}
         />

@@ -13,7 +13,7 @@ import { PhotoSection } from './PhotoSection';
 import { UnsupportedNote } from './UnsupportedNote';
 
 /** The height of the photo section that stays visible under a long note. */
-const VISIBLE_PHOTOS_HEIGHT = 130;
+const VISIBLE_PHOTOS_HEIGHT = 100;
 
 interface EditorBodyProps {
   session: DraftSession;

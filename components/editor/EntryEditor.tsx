@@ -38,7 +38,7 @@ export function EntryEditor({ initialDraft, shouldOpenCamera }: EntryEditorProps
   const [openSheetName, setOpenSheetName] = useState<EditorSheetName | null>(null);
   const noteEditor = useNoteEditor(session);
   const picker = usePhotoPicker(session, noteEditor.blurNote);
-  const exit = useEditorExit(session, noteEditor);
+  const exit = useEditorExit(session, noteEditor, picker);
   useBackgroundAutosave(session);
 
   const openCamera = useEffectEvent(() => picker.addPhotos('camera'));

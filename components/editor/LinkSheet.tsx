@@ -10,7 +10,7 @@ import { SheetBody } from '@/components/ui/sheet/SheetBody';
 import { SheetFooter } from '@/components/ui/sheet/SheetFooter';
 import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
 import { TextField } from '@/components/ui/TextField';
-import { createInsertionScript } from '@/hooks/editor/editorPage';
+import { createInsertionScript } from '@/hooks/editor/pageScripts';
 import { getValidationMessage } from '@/hooks/getValidationMessage';
 import { type LinkInput, linkInputSchema } from '@/models/linkInput';
 

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ import { AppPressable } from '@/components/ui/AppPressable';
 import { Icon } from '@/components/ui/Icon';
 import { fixedColors } from '@/constants/palettes';
 import { durations, radii, sizes, spacing } from '@/constants/theme';
-import { usePhotoDrag } from '@/hooks/editor/usePhotoDrag';
+import { LONG_PRESS_MS, usePhotoDrag } from '@/hooks/editor/usePhotoDrag';
 
 const REMOVE_BUTTON_SIZE = 22;
 const LAYOUT_TRANSITION = LinearTransition.duration(durations.short);
@@ -44,6 +45,9 @@ export function PhotoTile(props: PhotoTileProps): ReactNode {
             onMove(nativeEvent.actionName === 'moveEarlier' ? index - 1 : index + 1)
           }
           onPress={onPress}
+          // A handler for long presses prevents `onPress` at the end of a drag.
+          onLongPress={noop}
+          delayLongPress={LONG_PRESS_MS}
         >
           <PhotoImage photoId={photoId} style={[styles.photo, { width: size, height: size }]} />
         </AppPressable>

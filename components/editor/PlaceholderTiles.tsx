@@ -24,6 +24,7 @@ interface AddPhotoTileProps extends TileProps {
 
 export function AddPhotoTile({ size, caption, picker, isWide }: AddPhotoTileProps): ReactNode {
   const { t } = useTranslation();
+  const { palette } = useTheme();
   const styles = useStyles();
   return (
     <AppPressable
@@ -32,7 +33,11 @@ export function AddPhotoTile({ size, caption, picker, isWide }: AddPhotoTileProp
       onPress={() => picker.addPhotos('library')}
       style={[styles.tile, { width: isWide ? '100%' : size, minHeight: size }]}
     >
-      <Icon name={isWide ? 'images-outline' : 'add'} color="accent" />
+      {picker.isPicking ? (
+        <ActivityIndicator aria-hidden color={palette.accent} />
+      ) : (
+        <Icon name={isWide ? 'images-outline' : 'add'} color="accent" />
+      )}
       <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {caption}
       </AppText>

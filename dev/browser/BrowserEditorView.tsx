@@ -11,9 +11,9 @@ import {
 
 /** Returns the page that phones load, with the globals that their WebView would inject. */
 function createPageHtml(editor: EditorBridge): string | undefined {
-  const configs = editor.bridgeExtensions?.map(({ name, config }) => [
+  const configs = editor.bridgeExtensions?.map(({ name, config, extendConfig }) => [
     name,
-    { optionsConfig: config },
+    { optionsConfig: config, extendConfig },
   ]);
   const globals = JSON.stringify({
     bridgeExtensionConfigMap: JSON.stringify(Object.fromEntries(configs ?? [])),

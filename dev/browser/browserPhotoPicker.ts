@@ -17,6 +17,8 @@ async function addCaptureDate({ uri }: PickedPhoto): Promise<PickedPhoto> {
 export const browserPhotoPicker: PhotoPicker = {
   ...photoPicker,
   pickPhotos: async (source, selectionLimit) => {
+    // Without a user gesture the browser shows no file chooser, and the pick would never settle.
+    if (!navigator.userActivation.isActive) return { status: 'picked', photos: [] };
     const result = await photoPicker.pickPhotos(source, selectionLimit);
     if (result.status === 'denied') return result;
     return { ...result, photos: await Promise.all(result.photos.map(addCaptureDate)) };

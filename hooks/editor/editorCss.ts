@@ -5,6 +5,7 @@ import type { AssetReader } from '@/services/assetReader';
 import { applyAlpha } from '@/utils/color';
 
 export const MIN_NOTE_HEIGHT = 112;
+const FADE_HEIGHT = 44;
 
 const FONT_FACES = [
   { family: 'NoteSans', name: fonts.sans, weight: 400, style: 'normal' },
@@ -41,6 +42,8 @@ export function createThemeCss(palette: Palette, fontScale: number, placeholder:
     ::selection { background: ${applyAlpha(palette.accent, 0.32)}; }
     #root div .ProseMirror { box-sizing: border-box; min-height: ${MIN_NOTE_HEIGHT}px;
       padding: ${spacing.sm}px ${spacing.xs}px; }
+    .has-text-below #root > div:not(:focus-within) {
+      -webkit-mask-image: linear-gradient(to top, transparent, currentColor ${FADE_HEIGHT}px); }
     #root div .ProseMirror-focused { min-height: 100%; }
     p, h1, h2, h3, h4, h5, h6 { margin: 0 0 ${spacing.sm}px; unicode-bidi: plaintext; text-align: start; }
     h1, h2, h3, h4, h5, h6 { margin-top: ${spacing.md}px; font-family: NoteSerif, serif;

@@ -13,9 +13,7 @@ import {
   PlaceholderBridge,
 } from '@10play/tentap-editor';
 
-import type { InlineNode } from '@/models/richText';
-
-/** The messages that the scripts in this file add to tentap's. */
+/** The messages that the app's page scripts add to tentap's. */
 export type PageMessage = { type: 'page-loading' } | { type: 'content-height'; payload: number };
 
 const LIST_OPTIONS = { HTMLAttributes: { dir: 'auto' } };
@@ -56,34 +54,3 @@ export const PAGE_HTML = editorHtml.replace(
   </script>
   <title>`,
 );
-
-/** Labels the note, reports its height, and keeps the caret visible when the view shrinks. */
-export function createSetupScript(label: string): string {
-  return `(() => {
-    const CARET_MARGIN = 16;
-    const note = document.querySelector('.ProseMirror');
-    note.setAttribute('aria-label', ${JSON.stringify(label)});
-    note.setAttribute('aria-multiline', 'true');
-
-    new ResizeObserver(() => {
-      const message = { type: 'content-height', payload: note.offsetHeight };
-      window.ReactNativeWebView.postMessage(JSON.stringify(message));
-    }).observe(note);
-
-    window.addEventListener('resize', () => {
-      const { focusNode, focusOffset } = getSelection();
-      if (document.activeElement !== note || !focusNode) return;
-      const range = new Range();
-      range.setStart(focusNode, focusOffset);
-      const caret = focusNode instanceof Element ? focusNode : range;
-      const overflow = caret.getBoundingClientRect().bottom + CARET_MARGIN - innerHeight;
-      if (overflow > 0) note.parentElement.scrollTop += overflow;
-    });
-  })(); true;`;
-}
-
-/** tentap has no message that inserts content, so this calls the page's Tiptap instance. */
-export function createInsertionScript(node: InlineNode): string {
-  return `document.querySelector('.ProseMirror').editor
-    .chain().focus().insertContent(${JSON.stringify(node)}).run(); true;`;
-}

@@ -1,18 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/hooks/navigateBack';
 import { playHaptic } from '@/hooks/playHaptic';
-import { showToast } from '@/hooks/toastStore';
+import { showErrorToast, showToast } from '@/hooks/toastStore';
 import { useServices } from '@/hooks/useServices';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { hasUnsavedWork } from '@/models/draft';
 import type { DraftSession } from '@/services/editor/draftSession';
 
 import type { NoteEditor } from './useNoteEditor';
+import type { PhotoPickerControls } from './usePhotoPicker';
+
+type ExitRequest = { type: 'save' | 'discard' } | { type: 'close'; action: NavigationAction };
 
 export interface EditorExit {
   saveEntry: () => void;
@@ -23,78 +26,87 @@ export interface EditorExit {
 }
 
 /** Save, Discard, and every navigation that removes the editor, including Android's Back. */
-export function useEditorExit(session: DraftSession, noteEditor: NoteEditor): EditorExit {
+export function useEditorExit(
+  session: DraftSession,
+  noteEditor: NoteEditor,
+  picker: PhotoPickerControls,
+): EditorExit {
   const { t } = useTranslation();
   const { settingsStore } = useServices();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
-  const isDraftDeletedRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  // A ref, because the second press of a double tap can arrive before the next render.
+  const phaseRef = useRef<'editing' | 'exiting' | 'ended'>('editing');
 
-  function readFinalNote(): Promise<void> {
+  function reportStoredWork(message: string): void {
+    updateSettings({ lastProjectId: session.store.getState().draft.projectId });
+    showToast({ message });
+  }
+
+  function closeScreen(): void {
+    // A deep link may have covered the editor while it waited. `target` then removes only the editor.
+    if (navigation.isFocused()) navigateBack();
+    else navigation.dispatch({ type: 'GO_BACK', target: navigation.getState()?.key });
+  }
+
+  async function endSession({ type }: ExitRequest): Promise<void> {
+    if (type === 'discard') return session.discardDraft();
+
     // Blurring commits the keyboard's pending composition and stops further input.
     noteEditor.blurNote();
-    return noteEditor.channel.readNote();
-  }
-
-  function updateLastProject(): void {
-    updateSettings({ lastProjectId: session.store.getState().draft.projectId });
-  }
-
-  function exitWithoutDraft(): void {
-    isDraftDeletedRef.current = true;
-    navigateBack();
-  }
-
-  const save = useMutation({
-    mutationFn: async () => {
-      await readFinalNote();
+    await noteEditor.channel.readNote();
+    if (type === 'save') {
       await session.saveEntry(settingsStore.getSettings());
-    },
-  });
-  const discard = useMutation({ mutationFn: session.discardDraft });
-  const close = useMutation({
-    mutationFn: async () => {
-      await readFinalNote();
+      playHaptic('success');
+      reportStoredWork(t('editor.entrySaved'));
+    } else {
       await session.closeDraft();
+      if (hasUnsavedWork(session.store.getState().draft)) reportStoredWork(t('editor.draftKept'));
+    }
+  }
+
+  const {
+    mutate,
+    reset,
+    isPending,
+    error,
+    variables: latestRequest,
+  } = useMutation({
+    mutationFn: async (request: ExitRequest) => {
+      // The editor stays open, so that the user sees which photos are missing.
+      if ((await picker.waitForPick()) === 'failed') return;
+      await endSession(request);
+      phaseRef.current = 'ended';
+      if (request.type === 'close') navigation.dispatch(request.action);
+      else closeScreen();
     },
     meta: { hasInlineError: true },
+    onError: (exitError, { type }) => {
+      if (type !== 'close') showErrorToast(exitError);
+    },
+    onSettled: () => {
+      if (phaseRef.current === 'exiting') phaseRef.current = 'editing';
+    },
   });
 
-  // The callbacks of `mutate` run only for its latest call, so a double tap navigates once.
+  function requestExit(request: ExitRequest): void {
+    if (phaseRef.current !== 'editing') return;
+    phaseRef.current = 'exiting';
+    mutate(request);
+  }
+
   usePreventRemove(true, ({ data: { action } }) => {
-    if (isDraftDeletedRef.current) {
-      navigation.dispatch(action);
-      return;
-    }
-    close.mutate(undefined, {
-      onError: () => setBlockedAction(action),
-      onSuccess: () => {
-        if (hasUnsavedWork(session.store.getState().draft)) {
-          updateLastProject();
-          showToast({ message: t('editor.draftKept') });
-        }
-        navigation.dispatch(action);
-      },
-    });
+    if (phaseRef.current === 'ended') navigation.dispatch(action);
+    else requestExit({ type: 'close', action });
   });
 
   return {
-    saveEntry: () =>
-      save.mutate(undefined, {
-        onSuccess: () => {
-          playHaptic('success');
-          showToast({ message: t('editor.entrySaved') });
-          updateLastProject();
-          exitWithoutDraft();
-        },
-      }),
-    isSaving: save.isPending || save.isSuccess,
-    discardDraft: () => discard.mutate(undefined, { onSuccess: exitWithoutDraft }),
-    blockedExit: blockedAction && {
-      error: close.error,
-      confirmExit: () => navigation.dispatch(blockedAction),
-      cancelExit: () => setBlockedAction(null),
-    },
+    saveEntry: () => requestExit({ type: 'save' }),
+    isSaving: isPending && latestRequest.type === 'save',
+    discardDraft: () => requestExit({ type: 'discard' }),
+    blockedExit:
+      error && latestRequest.type === 'close'
+        ? { error, confirmExit: () => navigation.dispatch(latestRequest.action), cancelExit: reset }
+        : null,
   };
 }

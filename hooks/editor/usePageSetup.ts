@@ -10,7 +10,7 @@ import { useServices } from '@/hooks/useServices';
 import { useOpenSheetCount } from '@/hooks/useSheetPresentation';
 
 import { createThemeCss, loadFontCss } from './editorCss';
-import { createSetupScript } from './editorPage';
+import { createSetupScript } from './pageScripts';
 import type { NoteEditor } from './useNoteEditor';
 
 /** Injects the styles and scripts into each page, so a theme change needs no reload. */

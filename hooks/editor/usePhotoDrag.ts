@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { durations } from '@/constants/theme';
 import { playHaptic } from '@/hooks/playHaptic';
 
-const LONG_PRESS_MS = 250;
+export const LONG_PRESS_MS = 250;
 const DRAGGED_SCALE = 1.08;
 const TIMING = { duration: durations.short };
 

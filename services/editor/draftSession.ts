@@ -1,11 +1,10 @@
-import { difference, isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Draft, type DraftContent, hasUnsavedWork } from '@/models/draft';
 import type { Tier } from '@/models/tier';
 import { discardDraft, storeDraft } from '@/services/journal/drafts';
 import { saveEntry } from '@/services/journal/saveEntry';
-import { deleteUnsavedPhotos } from '@/services/photos/deleteUnsavedPhotos';
 import {
   importPhotos,
   type ImportProgress,
@@ -54,13 +53,10 @@ export function createDraftSession(
     importProgress: null,
   }));
   const getDraft = (): Draft => store.getState().draft;
-  const getPhotoIds = (): string[] => getDraft().content.photos.map(({ id }) => id);
 
-  // Includes removed photos, whose files are deleted when the session ends.
-  const sessionPhotoIds = getPhotoIds();
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
   let importQueue: Promise<unknown> = Promise.resolve();
-  let finalWrite: Promise<void> | undefined;
+  let finalWrite: Promise<unknown> | undefined;
 
   function cancelAutosave(): void {
     clearTimeout(autosaveTimer);
@@ -94,33 +90,24 @@ export function createDraftSession(
 
   function importIntoDraft(pickedPhotos: PickedPhoto[]): Promise<ImportResult> {
     return importPhotos(photoStorage, pickedPhotos, {
-      getPhotoCount: () => getPhotoIds().length,
+      getPhotoCount: () => getDraft().content.photos.length,
       onProgress: (importProgress) => store.setState({ importProgress }),
-      onImport: (photo) => {
-        sessionPhotoIds.push(photo.id);
-        updateDraft({ photos: [...getDraft().content.photos, photo] });
-      },
+      onImport: (photo) => updateDraft({ photos: [...getDraft().content.photos, photo] }),
     });
   }
 
-  /** `write` returns the ids of the photos that stay in use. After a failure, editing continues. */
-  async function endSession(write: (draft: Draft) => Promise<string[]>): Promise<void> {
+  /** Concurrent calls share one write. After a failure, editing continues. */
+  async function endSession(write: (draft: Draft) => Promise<unknown>): Promise<void> {
     await importQueue;
     cancelAutosave();
-    finalWrite ??= write(getDraft()).then(
-      (keptPhotoIds) => deleteUnsavedPhotos(services, difference(sessionPhotoIds, keptPhotoIds)),
-      async (error: unknown) => {
-        finalWrite = undefined;
-        await flushChanges();
-        throw error;
-      },
-    );
-    return finalWrite;
-  }
-
-  async function deleteDraft(draft: Draft): Promise<string[]> {
-    await discardDraft(database, draft.id);
-    return [];
+    finalWrite ??= write(getDraft());
+    try {
+      await finalWrite;
+    } catch (error) {
+      finalWrite = undefined;
+      await flushChanges();
+      throw error;
+    }
   }
 
   return {
@@ -137,17 +124,12 @@ export function createDraftSession(
     },
     storeDraft: storeCurrentDraft,
     flushChanges,
-    saveEntry: (tier) =>
-      endSession(async (draft) => {
-        await saveEntry(database, tier, draft);
-        return getPhotoIds();
-      }),
-    discardDraft: () => endSession(deleteDraft),
+    saveEntry: (tier) => endSession((draft) => saveEntry(database, tier, draft)),
+    discardDraft: () => endSession((draft) => discardDraft(database, draft.id)),
     closeDraft: () =>
       endSession(async (draft) => {
-        if (!hasUnsavedWork(draft)) return deleteDraft(draft);
-        if (draft !== store.getState().storedDraft) await storeDraft(database, draft);
-        return getPhotoIds();
+        if (!hasUnsavedWork(draft)) await discardDraft(database, draft.id);
+        else if (draft !== store.getState().storedDraft) await storeDraft(database, draft);
       }),
   };
 }

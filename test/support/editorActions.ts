@@ -1,0 +1,32 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { WebView } from 'react-native-webview';
+
+import { createPlainDocument } from '@/models/note';
+
+import { advanceTime, renderApp } from './renderApp';
+
+export function getWebView() {
+  return screen.UNSAFE_getByType(WebView).instance;
+}
+
+/** Waits until an editor that has just mounted has loaded its page and taken the focus. */
+export async function waitForEditor() {
+  await advanceTime();
+  await advanceTime();
+}
+
+export async function renderEditor(services, path) {
+  await renderApp(services, path);
+  await waitForEditor();
+}
+
+/** Replaces the page's text. The app learns of it once time advances. */
+export function typeNote(text) {
+  getWebView().editDocument(createPlainDocument(text));
+}
+
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+  await advanceTime();
+}
