@@ -48,11 +48,12 @@ function validateDraft(draft: Draft): void {
 
 async function insertEntry(transaction: Transaction, draft: Draft): Promise<Entry> {
   const entry = {
-    ...createSyncFields(),
+    // A purged entry keeps its id, because other devices still hold its photos under that id.
+    ...createSyncFields(draft.entryId ?? generateUuid()),
     ...draft.content.note,
     ...draft.content.time,
     projectId: draft.projectId,
-    revisionIds: [generateUuid()],
+    revisionIds: [...(draft.base?.revisionIds ?? []), generateUuid()],
     createdAt: Date.now(),
   };
   await writeRecords(transaction, 'entry', [entry]);
@@ -80,7 +81,7 @@ async function updateEntry(
 
 /**
  * Writes what the draft changed and removes the draft, in one transaction. Returns the entry's id.
- * An entry or project that was deleted during editing is restored; a purged entry is created anew.
+ * An entry or project that was deleted during editing is restored; so is a purged entry.
  */
 export function saveEntry(database: Database, tier: Tier, draft: Draft): Promise<string> {
   return database.runTransaction(async (transaction) => {
