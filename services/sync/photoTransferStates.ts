@@ -25,10 +25,6 @@ function getAbsenceDuration({ firstAbsentAt, lastAbsentAt }: Absence): number {
   return firstAbsentAt === null || lastAbsentAt === null ? 0 : lastAbsentAt - firstAbsentAt;
 }
 
-function isMissing(absence: Absence): boolean {
-  return getAbsenceDuration(absence) >= MISSING_AFTER_MS;
-}
-
 /** The interval between requests for an absent file grows with the duration of its absence. */
 export function isDownloadDue(absence: Absence): boolean {
   if (absence.lastAbsentAt === null) return true;
@@ -60,11 +56,13 @@ export async function selectPhotoTransfers(
 
 /** Counts the visible photos whose file another device is still expected to upload. */
 export async function countAwaitedPhotos(session: DatabaseSession): Promise<number> {
-  const transfers = await selectPhotoTransfers(session, 'unsynced');
-  return transfers.filter(
-    (transfer) =>
-      transfer.firstAbsentAt !== null && !transfer.hasDeletedParent && !isMissing(transfer),
-  ).length;
+  const isAwaited = sql`last_absent_at - first_absent_at < ${MISSING_AFTER_MS} and exists (
+    select 1 from photos
+      join entries on entries.id = photos.entry_id
+      join projects on projects.id = entries.project_id
+    where photos.id = photo_transfers.photo_id
+      and not (photos.deleted or entries.deleted or projects.deleted))`;
+  return session.$count(photoTransfers, isAwaited);
 }
 
 /** Does nothing when the photo was purged during its transfer. */
@@ -95,5 +93,5 @@ export async function selectPlaceholderState(
     .from(photoTransfers)
     .where(eq(photoTransfers.photoId, photoId));
   if (transfer?.syncState === 'failed') return 'failed';
-  return transfer && isMissing(transfer) ? 'missing' : 'waiting';
+  return transfer && getAbsenceDuration(transfer) >= MISSING_AFTER_MS ? 'missing' : 'waiting';
 }

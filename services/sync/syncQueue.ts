@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 
 import { RECORD_TYPES, type RecordType } from '@/models/records';
@@ -9,28 +9,39 @@ import { syncQueue } from '@/services/database/schema/recordState';
 import { readVersions } from '@/services/merge/readVersions';
 import { deleteRowsByKey, getParentColumns } from '@/services/merge/recordKeys';
 
-function buildLiveParentsCondition(type: RecordType): SQL {
+// These statements hold only schema names. As plain text they are built once, not on every query.
+
+const getRecordTableName = (type: RecordType): string => getTableName(recordTables[type]);
+
+function buildLiveParentsCondition(type: RecordType): string {
   const conditions = getParentColumns(type).map(([parentType, column]) => {
-    const parent = recordTables[parentType];
-    return sql`exists (select 1 from ${parent} where ${parent.id} = ${column}
-      and not ${parent.deleted} and ${buildLiveParentsCondition(parentType)})`;
+    const parent = getRecordTableName(parentType);
+    return `exists (select 1 from ${parent}
+      where ${parent}.id = ${getRecordTableName(type)}.${column.name}
+        and not ${parent}.deleted and ${buildLiveParentsCondition(parentType)})`;
   });
-  return conditions.length > 0 ? sql.join(conditions, sql` and `) : sql`true`;
+  return conditions.join(' and ') || 'true';
 }
 
-const CONTENT_CASES = RECORD_TYPES.map((type) => {
-  const table = recordTables[type];
-  return sql`when ${type} then exists (select 1 from ${table}
-    where ${table.id} = sync_queue.id and ${buildLiveParentsCondition(type)})`;
-});
+const CONTENT_CASES = RECORD_TYPES.map(
+  (type) => `when '${type}' then exists (select 1 from ${getRecordTableName(type)}
+    where id = sync_queue.id and ${buildLiveParentsCondition(type)})`,
+);
 
 // A record under a deleted parent waits for its restoration. One whose cloud copy is unreadable
 // waits for an app update, because a push would overwrite that copy.
-const IS_SENDABLE = sql`
-  (case sync_queue.type ${sql.join(CONTENT_CASES, sql` `)} end
+const IS_SENDABLE = sql.raw(`
+  (case sync_queue.type ${CONTENT_CASES.join(' ')} end
     or exists (select 1 from purged_tombstones where type = sync_queue.type and id = sync_queue.id))
   and not exists (select 1 from quarantined_records
-    where type = sync_queue.type and id = sync_queue.id and orphaned_at is null and is_in_cloud)`;
+    where type = sync_queue.type and id = sync_queue.id and orphaned_at is null and is_in_cloud)`);
+
+const ALL_KEYS = sql.raw(
+  [
+    ...RECORD_TYPES.map((type) => `select '${type}', id from ${getRecordTableName(type)}`),
+    'select type, id from purged_tombstones',
+  ].join(' union all '),
+);
 
 export async function countSendableRecords(session: DatabaseSession): Promise<number> {
   return session.$count(syncQueue, IS_SENDABLE);
@@ -55,7 +66,5 @@ export async function dequeuePushedVersions(
 }
 
 export async function enqueueAllRecords(transaction: Transaction): Promise<void> {
-  const selections = RECORD_TYPES.map((type) => sql`select ${type}, id from ${recordTables[type]}`);
-  await transaction.run(sql`insert or ignore into sync_queue (type, id)
-    select type, id from purged_tombstones union all ${sql.join(selections, sql` union all `)}`);
+  await transaction.run(sql`insert or ignore into sync_queue (type, id) ${ALL_KEYS}`);
 }
