@@ -57,8 +57,10 @@ test('stories of a three-year project', async ({ page }) => {
     page,
     getStoryPath(getSampleId(DINGHY, 'Frame 20: lofting, steaming and riveting')),
   );
+  await expect(page.getByText(/^Workshop log/).last()).toBeVisible();
   await captureScreenshot(page, 'stories/large-detail');
   await navigateTo(page, getProjectPath(getSampleId(DINGHY), 'stories'));
+  await expect(page.getByRole('button', { name: /^Frame 1:/ })).toBeVisible();
   await captureScreenshot(page, 'stories/large-project');
   await scrollDown(page, 2500);
   await captureScreenshot(page, 'stories/large-project-scrolled');
