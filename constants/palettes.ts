@@ -4,7 +4,7 @@ export interface Palette {
   background: string;
   /** Translucent: the top of the theme background, behind the header. */
   headerOverlay: string;
-  /** Translucent: cards and fields. Over a scene, its alpha is the lowest that keeps 4.5:1. */
+  /** Translucent: cards and fields. Over a scene, its alpha is the lowest that is legible. */
   surface: string;
   /** Opaque: sheets and floating controls. */
   surfaceRaised: string;
@@ -64,8 +64,8 @@ export const palettes: Record<PaletteId, Palette> = {
   },
   topography: {
     background: '#0A0E10',
-    headerOverlay: 'rgba(10,14,16,0)',
-    surface: 'rgba(10,15,17,0.58)',
+    headerOverlay: 'rgba(10,14,16,0.1)',
+    surface: 'rgba(4,7,9,0.45)',
     surfaceRaised: '#161D20',
     border: 'rgba(226,214,186,0.2)',
     textPrimary: '#F4F1EA',
@@ -81,8 +81,8 @@ export const palettes: Record<PaletteId, Palette> = {
   },
   rainbow: {
     background: '#08070E',
-    headerOverlay: 'rgba(8,7,14,0.4)',
-    surface: 'rgba(12,10,21,0.5)',
+    headerOverlay: 'rgba(8,7,14,0.37)',
+    surface: 'rgba(12,10,21,0.49)',
     surfaceRaised: '#191624',
     border: 'rgba(226,214,255,0.18)',
     textPrimary: '#FAF8FD',
@@ -98,7 +98,7 @@ export const palettes: Record<PaletteId, Palette> = {
   },
   starryNight: {
     background: '#060918',
-    headerOverlay: 'rgba(6,9,24,0.41)',
+    headerOverlay: 'rgba(6,9,24,0.3)',
     surface: 'rgba(7,10,28,0.62)',
     surfaceRaised: '#141A33',
     border: 'rgba(196,208,255,0.18)',
@@ -116,7 +116,7 @@ export const palettes: Record<PaletteId, Palette> = {
   sunset: {
     background: '#130C22',
     headerOverlay: 'rgba(19,12,34,0)',
-    surface: 'rgba(16,5,30,0.72)',
+    surface: 'rgba(34,2,22,0.72)',
     surfaceRaised: '#24152D',
     border: 'rgba(255,208,184,0.18)',
     textPrimary: '#FFF5EC',
@@ -132,8 +132,8 @@ export const palettes: Record<PaletteId, Palette> = {
   },
   oceanDeep: {
     background: '#030E1A',
-    headerOverlay: 'rgba(3,14,26,0.42)',
-    surface: 'rgba(3,14,27,0.5)',
+    headerOverlay: 'rgba(3,14,26,0.4)',
+    surface: 'rgba(3,14,27,0.48)',
     surfaceRaised: '#0C2132',
     border: 'rgba(170,228,240,0.18)',
     textPrimary: '#EEF7F8',
@@ -150,7 +150,7 @@ export const palettes: Record<PaletteId, Palette> = {
   forest: {
     background: '#050E0C',
     headerOverlay: 'rgba(5,14,12,0)',
-    surface: 'rgba(4,13,11,0.72)',
+    surface: 'rgba(4,13,11,0.63)',
     surfaceRaised: '#11211C',
     border: 'rgba(200,230,204,0.18)',
     textPrimary: '#F6F9F1',

@@ -21,38 +21,29 @@ for (const { paletteId, theme, colorScheme } of PALETTES) {
   test(`main screens in ${paletteId}`, async ({ page }) => {
     test.slow();
 
-    async function captureScreen(name) {
-      await page
-        .getByLabel('Loading')
-        .filter({ visible: true })
-        .first()
-        .waitFor({ state: 'hidden' });
+    async function captureScreen(name, expectedText) {
+      await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
       await captureScreenshot(page, `themes/${paletteId}-${name}`);
-    }
-
-    async function captureTab(tabName) {
-      await page.getByRole('tab', { name: tabName }).click();
-      await captureScreen(tabName.toLowerCase());
-    }
-
-    async function captureRoute(path, name) {
-      await navigateTo(page, path);
-      await captureScreen(name);
     }
 
     await page.emulateMedia({ colorScheme });
     await openApp(page, paths.projects, { scenario: 'sample', theme, power: 'low' });
-    await page.getByText(LAMP).first().waitFor();
-    await captureScreen('projects');
-    await captureTab('Stories');
-    await captureTab('Calendar');
-    await captureRoute(getProjectPath(getSampleId(LAMP)), 'timeline');
-    await captureTab('Cards');
-    await captureRoute(getEntryPath(ENTRY_ID), 'entry');
-    await captureRoute(paths.settings, 'settings');
+    await captureScreen('projects', LAMP);
+    await page.getByRole('tab', { name: 'Stories' }).click();
+    await captureScreen('stories', 'Glaze tests');
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await captureScreen('calendar', 'February');
+    await navigateTo(page, getProjectPath(getSampleId(LAMP)));
+    await captureScreen('timeline', 'First light');
+    await page.getByRole('tab', { name: 'Cards' }).click();
+    await captureScreen('cards', /^1 of /);
+    await navigateTo(page, getEntryPath(ENTRY_ID));
+    await captureScreen('entry', 'What changed');
+    await navigateTo(page, paths.settings);
+    await captureScreen('settings', 'Appearance');
     await navigateTo(page, getEntryEditorPath(ENTRY_ID));
     await page.frameLocator('iframe').getByText('What changed').waitFor();
-    await captureScreen('editor');
+    await captureScreen('editor', 'Save entry');
   });
 }
 
