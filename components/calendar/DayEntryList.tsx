@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +9,9 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { SheetList } from '@/components/ui/sheet/SheetList';
 import { spacing } from '@/constants/theme';
 import { useEntries } from '@/hooks/journalQueries';
+import { openEntry } from '@/hooks/openEntry';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { LocalDate } from '@/models/localDate';
-import { getEntryPath } from '@/utils/routes';
 
 interface DayEntryListProps {
   localDate: LocalDate;
@@ -72,7 +71,7 @@ export function DayEntryList({
           <EntryRow
             entry={entry}
             caption={`${formatTime(entry)} · ${entry.projectName}`}
-            onPress={() => router.push(getEntryPath(entry.id))}
+            onPress={() => openEntry(entry.id)}
             style={styles.entry}
           />
         </View>

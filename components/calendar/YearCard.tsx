@@ -1,7 +1,7 @@
 import { chunk, sumBy } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -9,9 +9,11 @@ import { Divider } from '@/components/ui/Divider';
 import { InlineStatistic } from '@/components/ui/InlineStatistic';
 import { spacing } from '@/constants/theme';
 import type { YearEntryCounts } from '@/hooks/calendar/useEntryCounts';
+import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { type CalendarSelection, createCalendarYear, getYearStart } from '@/models/calendar';
+import { applyAlpha } from '@/utils/color';
 
 import { MonthTile } from './MonthTile';
 import { ShadeLegend } from './ShadeLegend';
@@ -38,6 +40,7 @@ export const YearCard = memo(function YearCard({
 }: YearCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const styles = useStyles();
   const firstWeekday = useDeviceState((state) => state.firstWeekday);
   const months = createCalendarYear(year, { entryCounts, firstWeekday });
   const entryCount = sumBy(months, (month) => month.entryCount);
@@ -45,7 +48,7 @@ export const YearCard = memo(function YearCard({
   const monthWidth = (width - 2 * CARD_BORDER_WIDTH - (columnCount + 1) * gap) / columnCount;
 
   return (
-    <Card style={{ paddingHorizontal: gap }}>
+    <Card style={[styles.card, { paddingHorizontal: gap }]}>
       <ShadeLegend />
       <Divider />
       <View style={[styles.grid, { gap: gap / 2 }]}>
@@ -77,7 +80,9 @@ export const YearCard = memo(function YearCard({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ palette }) => ({
+  // Nearly opaque, because a scene's colors between the cells would obscure their shades.
+  card: { backgroundColor: applyAlpha(palette.surface, 0.88) },
   totals: {
     minHeight: 46,
     flexDirection: 'row',
@@ -87,4 +92,4 @@ const styles = StyleSheet.create({
   },
   grid: { paddingTop: spacing.sm, paddingBottom: spacing.md },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-});
+}));

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,9 +7,9 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useEntries } from '@/hooks/journalQueries';
+import { openEntry } from '@/hooks/openEntry';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { EntryListItem } from '@/models/entry';
-import { getEntryPath } from '@/utils/routes';
 
 const ENTRY_COUNT = 3;
 
@@ -21,7 +20,7 @@ export function LatestEntries({ projectId }: { projectId: string }): ReactNode {
 
   function formatCaption({ stories, localDate }: EntryListItem): string {
     const storyNames = stories.map((story) => story.name).join(', ');
-    return [storyNames, formatRelativeDate(localDate, 'short')].filter(Boolean).join(' · ');
+    return [formatRelativeDate(localDate, 'short'), storyNames].filter(Boolean).join(' · ');
   }
 
   return (
@@ -35,7 +34,7 @@ export function LatestEntries({ projectId }: { projectId: string }): ReactNode {
                 key={entry.id}
                 entry={entry}
                 caption={formatCaption(entry)}
-                onPress={() => router.push(getEntryPath(entry.id))}
+                onPress={() => openEntry(entry.id)}
               />
             ))}
           </RowGroup>

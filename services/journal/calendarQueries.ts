@@ -1,4 +1,4 @@
-import { and, count, eq, gte, lt } from 'drizzle-orm';
+import { and, count, eq, gte, lt, sql } from 'drizzle-orm';
 
 import { type EntryCountsByDate, getYearStart } from '@/models/calendar';
 import type { Database } from '@/services/database/database';
@@ -23,13 +23,18 @@ export async function countEntriesByDate(
   ];
   if (projectId) conditions.push(eq(entries.projectId, projectId));
 
-  const rows = await database.runQuery((session) =>
-    session
-      .select({ localDate: entries.localDate, entryCount: count() })
+  const [row] = await database.runQuery((session) => {
+    const days = session
+      .select({ localDate: entries.localDate, entryCount: count().as('entry_count') })
       .from(entries)
       .innerJoin(projects, eq(projects.id, entries.projectId))
       .where(and(...conditions))
-      .groupBy(entries.localDate),
-  );
-  return Object.fromEntries(rows.map(({ localDate, entryCount }) => [localDate, entryCount]));
+      .groupBy(entries.localDate)
+      .as('days');
+    // One JSON value crosses from SQLite to JavaScript faster than one row per date.
+    return session
+      .select({ json: sql<string>`json_group_object(${days.localDate}, ${days.entryCount})` })
+      .from(days);
+  });
+  return JSON.parse(row?.json ?? '{}');
 }

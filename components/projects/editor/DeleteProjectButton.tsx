@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/sheet/ConfirmSheet';
 import { radii } from '@/constants/theme';
 import { useStories } from '@/hooks/journalQueries';
-import { useDeleteProject } from '@/hooks/projects/projectMutations';
+import { useDeleteProject } from '@/hooks/projects/useDeleteProject';
 import { DELETION_RETENTION_DAYS } from '@/models/limits';
 import type { ProjectOverview } from '@/models/project';
 import { getInitial } from '@/utils/text';

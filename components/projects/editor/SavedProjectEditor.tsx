@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateProject } from '@/hooks/projects/projectMutations';
-import { useProjectForm } from '@/hooks/projects/useProjectForm';
-import { getProjectChanges, type ProjectOverview, toProjectInput } from '@/models/project';
+import { useSavedProjectForm } from '@/hooks/projects/useSavedProjectForm';
+import type { ProjectOverview } from '@/models/project';
 import { paths } from '@/utils/routes';
 
 import { CoverField } from './CoverField';
@@ -15,14 +14,7 @@ import { ProjectFields } from './ProjectFields';
 
 export function SavedProjectEditor({ project }: { project: ProjectOverview }): ReactNode {
   const { t } = useTranslation();
-  // Fixed on mount, so that a field that syncs in during editing does not count as a change.
-  const [initialInput] = useState(() => toProjectInput(project));
-  const { form, discardGuard, closeAfterSave } = useProjectForm(initialInput);
-  const update = useUpdateProject(project.id);
-
-  const saveProject = form.handleSubmit((input) =>
-    update.mutate(getProjectChanges(initialInput, input), { onSuccess: closeAfterSave }),
-  );
+  const { form, discardGuard, isSaving, saveAndClose } = useSavedProjectForm(project);
 
   function closeAfterDeletion(): void {
     discardGuard.disableGuard();
@@ -33,8 +25,8 @@ export function SavedProjectEditor({ project }: { project: ProjectOverview }): R
     <ProjectEditorLayout
       title={t('projects.editor.editTitle')}
       discardGuard={discardGuard}
-      isSaving={update.isPending || update.isSuccess}
-      onSave={saveProject}
+      isSaving={isSaving}
+      onSave={form.handleSubmit(saveAndClose)}
     >
       {project.photoCount > 0 && (
         <Controller
