@@ -18,6 +18,7 @@ interface EntryWindowControls {
   query: UseQueryResult<EntryWindow>;
   loadNextPage: () => void;
   loadPreviousPage: () => void;
+  loadFirstPage: () => void;
 }
 
 /** Pages in both directions from `initialEntry`, or from the start, with bounded memory. */
@@ -36,6 +37,7 @@ export function useEntryWindow(
 
   return {
     query,
+    loadFirstPage: () => setRange(INITIAL_RANGE),
     loadNextPage: () => {
       if (window?.hasNext) setRange(getNextRange(window));
     },

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
-import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, typography } from '@/constants/theme';
 import type { ProjectOverview } from '@/models/project';
 import { getInitial } from '@/utils/text';
 
 export function CollapsedTitle({ project }: { project: ProjectOverview }): ReactNode {
   const { t } = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
+  const lineHeight = Number(typography.captionSmall.lineHeight) * fontScale;
   const statistics = [
     t('common.entryCount', { count: project.entryCount }),
     t('common.photoCount', { count: project.photoCount }),
@@ -32,14 +34,9 @@ export function CollapsedTitle({ project }: { project: ProjectOverview }): React
         >
           {project.name}
         </AppText>
-        <AppText
-          variant="captionSmall"
-          color="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {statistics.join(' · ')}
-        </AppText>
+        <View accessible aria-label={statistics.join(', ')} style={[styles.statistics, { height: lineHeight }]}>
+{statistics.map((statistic, index) => (<AppText key={statistic} variant="captionSmall" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{index === 0 ? statistic : `· ${statistic}`}</AppText>))}
+</View>
       </View>
     </View>
   );
@@ -48,4 +45,6 @@ export function CollapsedTitle({ project }: { project: ProjectOverview }): React
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1 },
+  // A statistic that does not fit wraps out of view instead of being truncated.
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, overflow: 'hidden' },
 });

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Timeline } from '@/components/timeline/Timeline';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NewEntryButton } from '@/components/ui/NewEntryButton';
 import { useDrafts } from '@/hooks/journalQueries';
@@ -31,7 +32,7 @@ export function TimelineTab({
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const order = useSettings((settings) => settings.timelineOrder);
-  const { data: drafts } = useDrafts(project.id);
+  const draftsQuery = useDrafts(project.id);
   const hasEntries = project.entryCount > 0;
   // A short timeline can still scroll far enough to collapse the header completely.
   const minHeight = window.height + header.expandedHeight - header.collapsedHeight;
@@ -42,7 +43,7 @@ export function TimelineTab({
         <Timeline
           filter={{ projectId: project.id }}
           order={order}
-          header={<ExpandedHeader project={project} header={header} />}
+          header={<><ExpandedHeader project={project} header={header} />{draftsQuery.isError && <Banner icon="alert-circle-outline" tone="danger" title={t('projectDetail.draftsError')} action={{ label: t('common.retry'), onPress: () => void draftsQuery.refetch() }} />}</>}
           emptyElement={
             <EmptyState
               icon="create-outline"
@@ -50,7 +51,7 @@ export function TimelineTab({
               message={t('projectDetail.emptyTimeline.message')}
             />
           }
-          drafts={drafts}
+          drafts={draftsQuery.data}
           selectedEntryId={selectedEntryId}
           onPressEntry={onPressEntry}
           contentContainerStyle={hasEntries ? { minHeight } : { paddingBottom: 0 }}

@@ -52,7 +52,7 @@ export function TimelineList({
 }: TimelineListProps): ReactNode {
   const listRef = useRef<FlashListRef<EntryListItem>>(null);
   const scrollOffset = useScrollOffset();
-  const { query, loadNextPage, loadPreviousPage } = useEntryWindow(filter, order, initialEntry);
+  const { query, loadFirstPage, loadNextPage, loadPreviousPage } = useEntryWindow(filter, order, initialEntry);
   const { entries = [], previous } = query.data ?? {};
 
   // A new list starts at offset 0 without a scroll event.
@@ -100,6 +100,7 @@ export function TimelineList({
       }
       ListEmptyComponent={<QueryContent query={query}>{() => emptyElement}</QueryContent>}
       onLoad={() => revealEntry(initialEntry?.id, false)}
+      onScrollToTop={loadFirstPage}
       onStartReached={loadPreviousPage}
       onStartReachedThreshold={PAGING_THRESHOLD}
       onEndReached={loadNextPage}

@@ -54,7 +54,7 @@ test('animated theme', async ({ page }) => {
   await page.getByRole('radio', { name: 'Oldest first' }).click();
   await expect(page.getByText('Day 1', { exact: true })).toBeVisible();
   await captureScreenshot(page, 'projectDetail/oldest-first');
-  await scrollTimeline(page, 2000);
+  await scrollTimeline(page, 1300);
   await captureScreenshot(page, 'projectDetail/gap');
 });
 
