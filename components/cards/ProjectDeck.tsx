@@ -11,6 +11,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { playHaptic } from '@/hooks/playHaptic';
 import { useDeckPage } from '@/hooks/useDeckPage';
 import { useNewEntryEffect } from '@/hooks/useNewEntryEffect';
+import { usePaneWidth } from '@/hooks/usePaneWidth';
 import { getEntryLabel } from '@/locales/getEntryLabel';
 import { findDateAtIndex, getDeckIndex } from '@/models/deck';
 import type { ActivityDay } from '@/models/project';
@@ -18,6 +19,9 @@ import type { ActivityDay } from '@/models/project';
 import { Deck } from './Deck';
 import { DeckPager } from './DeckPager';
 import { DeckSeekBar } from './DeckSeekBar';
+
+/** In a narrower pane, the pager needs the room of the New entry button's icon. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface ProjectDeckProps {
   projectId: string;
@@ -30,6 +34,7 @@ interface ProjectDeckProps {
 export function ProjectDeck({ projectId, days, onPressEntry }: ProjectDeckProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isNarrow = usePaneWidth() < MIN_REGULAR_WIDTH;
   const [requestedIndex, setRequestedIndex] = useState(0);
   const cardCount = sumBy(days, (day) => day.entryCount);
   const index = Math.min(requestedIndex, cardCount - 1);
@@ -70,7 +75,7 @@ export function ProjectDeck({ projectId, days, onPressEntry }: ProjectDeckProps)
       </View>
       <ActionBar layout="split">
         <DeckPager index={index} cardCount={cardCount} onChangeIndex={selectCard} />
-        <NewEntryButton projectId={projectId} />
+        <NewEntryButton projectId={projectId} icon={isNarrow ? undefined : 'create-outline'} />
       </ActionBar>
     </>
   );

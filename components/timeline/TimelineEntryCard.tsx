@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useEntryAccessibilityLabel } from '@/hooks/useEntryAccessibilityLabel';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -25,6 +25,8 @@ export function TimelineEntryCard({
 }: TimelineEntryCardProps): ReactNode {
   const { formatTime } = useFormatter();
   const styles = useStyles();
+  // Large text would leave the chips no room beside the time.
+  const flexWrap = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE ? 'wrap' : 'nowrap';
 
   return (
     <Card
@@ -49,7 +51,7 @@ export function TimelineEntryCard({
             {entry.preview}
           </AppText>
         ) : null}
-        <View style={styles.footer}>
+        <View style={[styles.footer, { flexWrap }]}>
           <StoryChips stories={entry.stories} />
           <AppText variant="caption" color="textTertiary" style={styles.time}>
             {formatTime(entry)}
@@ -66,7 +68,6 @@ const useStyles = createStyleHook(({ palette }) => ({
   content: { gap: 2, paddingHorizontal: 10, paddingVertical: spacing.sm },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 6,
     marginTop: 6,

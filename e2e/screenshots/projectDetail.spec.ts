@@ -1,4 +1,5 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
+import { getButton, getNote } from '@/e2e/support/editor';
 import { captureScreenshot, expect, navigateTo, openApp, test } from '@/e2e/support/preview';
 import { getProjectPath, paths } from '@/utils/routes';
 
@@ -6,6 +7,7 @@ const LAMP_PATH = getProjectPath(getSampleId('Walnut Desk Lamp'));
 const LARGE_PATH = getProjectPath(
   getSampleId('Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail'),
 );
+const TABLET = { width: 1180, height: 820 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
 async function scrollTimeline(page, distance) {
@@ -38,7 +40,7 @@ test('sample project', async ({ page }) => {
   await page.setViewportSize(SMALL_PHONE);
   await captureTabs(page, 'small');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.setViewportSize(TABLET);
   await captureTabs(page, 'tablet');
   await page.setViewportSize({ width: 820, height: 1180 });
   await captureTabs(page, 'tablet-portrait');
@@ -49,6 +51,11 @@ test('animated theme', async ({ page }) => {
   await openApp(page, LAMP_PATH, { scenario: 'sample', theme: 'sunset' });
   await captureTabs(page, 'sunset');
   await page.getByRole('tab', { name: 'Timeline' }).click();
+  await getButton(page, 'New entry').click();
+  await getNote(page).fill('Last details. The arm sags at full reach.');
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('button', { name: /^Draft: Last details/ })).toBeVisible();
+  await captureScreenshot(page, 'projectDetail/draft');
   await page.getByRole('button', { name: 'Project menu' }).click();
   await captureScreenshot(page, 'projectDetail/menu');
   await page.getByRole('radio', { name: 'Oldest first' }).click();
@@ -76,4 +83,6 @@ test('empty project', async ({ page }) => {
   await captureScreenshot(page, 'projectDetail/timeline-empty');
   await page.getByRole('tab', { name: 'Cards' }).click();
   await captureScreenshot(page, 'projectDetail/cards-empty');
+  await page.setViewportSize(TABLET);
+  await captureScreenshot(page, 'projectDetail/empty-tablet');
 });
