@@ -18,6 +18,8 @@ const MAX_CARD_HEIGHT = 760;
 const MIN_REGULAR_HEIGHT = 400;
 /** Cards mounted on each side of the current one. */
 const OVERSCAN_COUNT = 2;
+/** In cards. */
+const SETTLED_DISTANCE = 0.02;
 
 interface DeckProps {
   page: DeckPage;
@@ -45,6 +47,13 @@ export function Deck({
     Math.min(cardCount, index + OVERSCAN_COUNT + 1),
   );
 
+  function pressCard(cardIndex: number, entryId: string): void {
+    // A touch that ends while the deck moves belongs to a swipe.
+    if (Math.abs(position.get() - index) > SETTLED_DISTANCE) return;
+    if (cardIndex === index) onPressEntry(entryId);
+    else onChangeIndex(cardIndex);
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -67,7 +76,7 @@ export function Deck({
                 <DeckCard
                   entry={entry}
                   isCompact={height < MIN_REGULAR_HEIGHT * fontScale}
-                  onPress={() => (isCurrent ? onPressEntry(entry.id) : onChangeIndex(cardIndex))}
+                  onPress={() => pressCard(cardIndex, entry.id)}
                 />
               )}
             </DeckSlot>

@@ -34,9 +34,22 @@ export function CollapsedTitle({ project }: { project: ProjectOverview }): React
         >
           {project.name}
         </AppText>
-        <View accessible aria-label={statistics.join(', ')} style={[styles.statistics, { height: lineHeight }]}>
-{statistics.map((statistic, index) => (<AppText key={statistic} variant="captionSmall" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{index === 0 ? statistic : `· ${statistic}`}</AppText>))}
-</View>
+        <View
+          accessible
+          aria-label={statistics.join(', ')}
+          style={[styles.statistics, { height: lineHeight }]}
+        >
+          {statistics.map((statistic, index) => (
+            <AppText
+              key={statistic}
+              variant="captionSmall"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {index === 0 ? statistic : `· ${statistic}`}
+            </AppText>
+          ))}
+        </View>
       </View>
     </View>
   );

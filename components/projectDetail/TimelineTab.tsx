@@ -43,7 +43,19 @@ export function TimelineTab({
         <Timeline
           filter={{ projectId: project.id }}
           order={order}
-          header={<><ExpandedHeader project={project} header={header} />{draftsQuery.isError && <Banner icon="alert-circle-outline" tone="danger" title={t('projectDetail.draftsError')} action={{ label: t('common.retry'), onPress: () => void draftsQuery.refetch() }} />}</>}
+          header={
+            <>
+              <ExpandedHeader project={project} header={header} />
+              {draftsQuery.isError && (
+                <Banner
+                  icon="alert-circle-outline"
+                  tone="danger"
+                  title={t('projectDetail.draftsError')}
+                  action={{ label: t('common.retry'), onPress: () => void draftsQuery.refetch() }}
+                />
+              )}
+            </>
+          }
           emptyElement={
             <EmptyState
               icon="create-outline"

@@ -52,7 +52,11 @@ export function TimelineList({
 }: TimelineListProps): ReactNode {
   const listRef = useRef<FlashListRef<EntryListItem>>(null);
   const scrollOffset = useScrollOffset();
-  const { query, loadFirstPage, loadNextPage, loadPreviousPage } = useEntryWindow(filter, order, initialEntry);
+  const { query, loadFirstPage, loadNextPage, loadPreviousPage } = useEntryWindow(
+    filter,
+    order,
+    initialEntry,
+  );
   const { entries = [], previous } = query.data ?? {};
 
   // A new list starts at offset 0 without a scroll event.
