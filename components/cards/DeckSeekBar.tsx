@@ -39,8 +39,9 @@ export function DeckSeekBar({ days, selectedDate, onSelectDate }: DeckSeekBarPro
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
   const styles = useStyles();
-  const { paddingHorizontal: marginHorizontal } = useContentPadding();
-  const chartWidth = usePaneWidth() - 2 * (marginHorizontal + CHART_INSET);
+  const { paddingHorizontal } = useContentPadding();
+  const chartX = paddingHorizontal + CHART_INSET;
+  const chartWidth = usePaneWidth() - 2 * chartX;
   const buckets = useMemo(() => createActivityBuckets(days), [days]);
 
   function selectDate(localDate: LocalDate | undefined): void {
@@ -50,7 +51,7 @@ export function DeckSeekBar({ days, selectedDate, onSelectDate }: DeckSeekBarPro
   }
 
   function seekToTouch({ x }: { x: number }): void {
-    selectDate(findDateAtFraction(buckets, (x - CHART_INSET) / chartWidth));
+    selectDate(findDateAtFraction(buckets, (x - chartX) / chartWidth));
   }
 
   const gesture = Gesture.Pan()
@@ -73,12 +74,14 @@ export function DeckSeekBar({ days, selectedDate, onSelectDate }: DeckSeekBarPro
           selectDate(findAdjacentBucketDate(buckets, selectedDate, step));
         }}
         collapsable={false}
-        style={[styles.bar, { marginHorizontal }]}
+        style={{ paddingHorizontal }}
       >
-        <ActivityChart days={days} order="newestFirst" selectedDate={selectedDate} />
-        <View style={styles.labels}>
-          <AxisLabel day={days.at(-1)} />
-          {days.length > 1 && <AxisLabel day={days.at(0)} />}
+        <View style={styles.bar}>
+          <ActivityChart days={days} order="newestFirst" selectedDate={selectedDate} />
+          <View style={styles.labels}>
+            <AxisLabel day={days.at(-1)} />
+            {days.length > 1 && <AxisLabel day={days.at(0)} />}
+          </View>
         </View>
       </View>
     </GestureDetector>

@@ -15,6 +15,7 @@ import type { ProjectOverview } from '@/models/project';
 import { ExpandedHeader } from './ExpandedHeader';
 import { FirstEntryBar } from './FirstEntryBar';
 import { HeaderClip } from './HeaderClip';
+import { SceneOverlay } from './SceneOverlay';
 
 interface TimelineTabProps {
   project: ProjectOverview;
@@ -39,6 +40,7 @@ export function TimelineTab({
 
   return (
     <>
+      <SceneOverlay />
       <HeaderClip header={header}>
         <Timeline
           filter={{ projectId: project.id }}
