@@ -1,5 +1,5 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import { pick, sortBy } from 'es-toolkit';
+import { pick, sortBy, uniq } from 'es-toolkit';
 
 import type { SearchHit, SearchPage } from '@/models/searchResults';
 import { isInList } from '@/services/database/bulkStatements';
@@ -10,6 +10,8 @@ import { entries, projects } from '@/services/database/schema/records';
 import { listItemColumns } from './entryQueries';
 
 const PAGE_SIZE = 50;
+/** By frequency in English text, which affects only the speed of a search. */
+const LETTERS_BY_RARITY = [...'zqxjkvbpygfwmucld'];
 
 const hitColumns = {
   ...pick(listItemColumns, ['id', 'projectId', 'projectName', 'localDate', 'title', 'stories']),
@@ -25,10 +27,19 @@ export interface SearchQuery {
   projectId?: string;
 }
 
-/** GLOB skips to a term's first character with `strcspn`, which makes it faster than `instr`. */
-function containsTerm(term: string): SQL {
-  const pattern = `*${term.replace(/[*?[]/g, '[$&]')}*`;
-  return sql`${entrySearchTexts.normalizedText} glob ${pattern}`;
+function containsText(text: string): SQL {
+  const pattern = `*${text.replace(/[*?[]/g, '[$&]')}*`;
+  return sql`normalized_text glob ${pattern}`;
+}
+
+/**
+ * GLOB skips from one occurrence of a pattern's first character to the next. Testing the suffix
+ * that starts at a rare letter first therefore rejects a row in fewer steps.
+ */
+function buildTermConditions(term: string): SQL[] {
+  const rareLetter = LETTERS_BY_RARITY.find((letter) => term.includes(letter));
+  const suffix = rareLetter ? term.slice(term.indexOf(rareLetter)) : term;
+  return uniq([suffix, term]).map(containsText);
 }
 
 /** Returns the ids of all matches by project, the project with the latest match first. */
@@ -48,7 +59,7 @@ async function selectMatchGroups(
     .where(
       and(
         projectId ? eq(entrySearchTexts.projectId, projectId) : undefined,
-        ...terms.map(containsTerm),
+        ...terms.flatMap(buildTermConditions),
         sql`deleted = 0 and project_id not in (select id from projects where projects.deleted = 1)`,
       ),
     )
