@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { Button } from '@/components/ui/Button';
+import { LabelBacking } from '@/components/ui/LabelBacking';
 import { ConfirmSheet } from '@/components/ui/sheet/ConfirmSheet';
 import { radii } from '@/constants/theme';
 import { useStories } from '@/hooks/journalQueries';
@@ -36,12 +37,14 @@ export function DeleteProjectButton({ project, onDeleted }: DeleteProjectButtonP
 
   return (
     <View style={styles.container}>
-      <Button
-        variant="dangerText"
-        label={t('projects.deletion.action')}
-        icon="trash-outline"
-        onPress={() => setIsConfirming(true)}
-      />
+      <LabelBacking style={styles.backing}>
+        <Button
+          variant="dangerText"
+          label={t('projects.deletion.action')}
+          icon="trash-outline"
+          onPress={() => setIsConfirming(true)}
+        />
+      </LabelBacking>
       <ConfirmSheet
         isOpen={isConfirming}
         illustration={
@@ -65,4 +68,7 @@ export function DeleteProjectButton({ project, onDeleted }: DeleteProjectButtonP
   );
 }
 
-const styles = StyleSheet.create({ container: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  container: { alignItems: 'center' },
+  backing: { paddingVertical: 0, borderRadius: radii.round },
+});
