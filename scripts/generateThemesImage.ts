@@ -24,14 +24,14 @@ interface Figure {
 
 const { names } = themeStrings;
 const FIGURES: Figure[] = [
-  { paletteId: 'sunset', screenName: 'projects', caption: names.sunset },
-  { paletteId: 'starryNight', screenName: 'timeline', caption: names.starryNight },
-  { paletteId: 'oceanDeep', screenName: 'stories', caption: names.oceanDeep },
-  { paletteId: 'rainbow', screenName: 'calendar', caption: names.rainbow },
+  { paletteId: 'sunset', screenName: 'settings', caption: names.sunset },
+  { paletteId: 'starryNight', screenName: 'calendar', caption: names.starryNight },
+  { paletteId: 'oceanDeep', screenName: 'editor', caption: names.oceanDeep },
+  { paletteId: 'rainbow', screenName: 'stories', caption: names.rainbow },
   { paletteId: 'forest', screenName: 'projects', caption: names.forest },
-  { paletteId: 'topography', screenName: 'cards', caption: names.topography },
-  { paletteId: 'classicDark', screenName: 'entry', caption: `${names.classic}, dark` },
-  { paletteId: 'classicLight', screenName: 'timeline', caption: `${names.classic}, light` },
+  { paletteId: 'topography', screenName: 'timeline', caption: names.topography },
+  { paletteId: 'classicDark', screenName: 'cards', caption: `${names.classic}, dark` },
+  { paletteId: 'classicLight', screenName: 'entry', caption: `${names.classic}, light` },
 ];
 
 function readDataUrl(path: string, mediaType: string): string {
@@ -47,14 +47,14 @@ function renderPage(): string {
   const { background, border, textPrimary } = palettes.classicDark;
   return `<!doctype html>
     <style>
-      @font-face { font-family: Serif600; src: url(${readDataUrl(FONT_PATH, 'font/ttf')}) }
+      @font-face { font-family: Cormorant; src: url(${readDataUrl(FONT_PATH, 'font/ttf')}) }
       body {
         display: grid; grid-template-columns: repeat(4, 1fr); gap: 32px;
         margin: 0; padding: 48px 48px 32px; background: ${background};
       }
       figure { margin: 0 }
       img { display: block; width: 100%; border-radius: 36px; box-shadow: 0 0 0 3px ${border} }
-      figcaption { margin-top: 16px; font: 34px Serif600; text-align: center; color: ${textPrimary} }
+      figcaption { margin-top: 16px; font: 34px Cormorant; text-align: center; color: ${textPrimary} }
     </style>
     ${FIGURES.map(renderFigure).join('')}`;
 }
