@@ -78,12 +78,13 @@ async function runTransfer(context: SyncContext, job: TransferJob): Promise<void
   }
 }
 
-/** Returns whether `job` would fail for the same reason as an earlier request did. */
-function isPreventedBy(error: unknown, job: TransferJob): boolean {
-  if (isBlockingError(error)) return true;
+/** Returns `jobs` without those that would fail for the same reason as `error`. */
+function omitPreventedJobs(jobs: TransferJob[], error: unknown): TransferJob[] {
   const isCloudFull = error instanceof SyncError && error.code === 'storageFull';
-  const isDeviceFull = !isCloudFull && getErrorCode(error) === 'storageFull';
-  return job.fileUri ? isCloudFull : isDeviceFull;
+  if (isBlockingError(error)) return [];
+  if (isCloudFull) return jobs.filter(({ fileUri }) => fileUri === null);
+  const isDeviceFull = getErrorCode(error) === 'storageFull';
+  return isDeviceFull ? jobs.filter(({ fileUri }) => fileUri !== null) : jobs;
 }
 
 /**
@@ -107,7 +108,7 @@ export async function transferPhotos(
         await runTransfer(context, job);
       } catch (error) {
         errors.push(error);
-        pendingJobs = pendingJobs.filter((pendingJob) => !isPreventedBy(error, pendingJob));
+        pendingJobs = omitPreventedJobs(pendingJobs, error);
       }
       completedCount += 1;
     }

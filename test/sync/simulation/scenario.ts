@@ -2,7 +2,15 @@ import fc from 'fast-check';
 
 import { USER_ACTIONS } from './userActions';
 
-/** Their races are the ones that lose data, and would be rare among all actions. */
+// The races that lose data would be rare among all actions, so some scenarios use only these.
+const EDITING_ACTIONS = [
+  'editNote',
+  'editDate',
+  'openDraft',
+  'saveOpenDraft',
+  'dismissConflict',
+  'skewClock',
+];
 const DELETION_ACTIONS = [
   'editNote',
   'addPhoto',
@@ -52,5 +60,6 @@ function buildScenario(actions) {
 
 export const scenario = fc.oneof(
   buildScenario(Object.keys(USER_ACTIONS)),
+  buildScenario(EDITING_ACTIONS),
   buildScenario(DELETION_ACTIONS),
 );
