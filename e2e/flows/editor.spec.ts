@@ -1,6 +1,18 @@
 import { range } from 'es-toolkit';
 
-import { addSamplePhotos, getButton, getNote, pasteHtml, toggleFormat } from '@/e2e/support/editor';
+import {
+  addPhotos,
+  addSamplePhotos,
+  getButton,
+  getNote,
+  pasteHtml,
+  toggleFormat,
+} from '@/e2e/support/editor';
+import {
+  createOrientedPhotos,
+  readQuadrantColors,
+  UPRIGHT_COLORS,
+} from '@/e2e/support/orientedPhotos';
 import { expect, openApp, test } from '@/e2e/support/preview';
 import { getNewEntryPath } from '@/utils/routes';
 
@@ -108,4 +120,16 @@ test('a user pastes text from other apps', async ({ page }) => {
     });
     await expect(note).toContainText(/Cut list.*Line 60/);
   });
+});
+
+test('photos in all eight EXIF orientations are attached upright', async ({ page }) => {
+  await openApp(page, getNewEntryPath(), { scenario: 'free' });
+  await expect(getNote(page)).toBeFocused();
+
+  await addPhotos(page, await createOrientedPhotos(page));
+
+  for (const position of range(1, 9)) {
+    const image = getButton(page, `Photo ${position} of 8`).locator('img');
+    expect(await readQuadrantColors(image)).toEqual(UPRIGHT_COLORS);
+  }
 });

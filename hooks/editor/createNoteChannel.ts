@@ -80,7 +80,7 @@ export function createNoteChannel(
   function resetPage(): void {
     hasUnreadChange = false;
     pendingRequests.forEach((completeRequest) => completeRequest());
-    store.setState({ isReady: false, isFocused: false });
+    store.setState({ isReady: false, isFocused: false, contentHeight: 0 });
   }
 
   function handleMessage(json: string): void {

@@ -22,12 +22,14 @@ export function useNoteEditor(session: DraftSession): NoteEditor {
   const [initialDocument] = useState(() =>
     parseNoteDocument(session.store.getState().draft.content.note.bodyRich),
   );
-  const bridge = useEditorBridge({
+  const latestBridge = useEditorBridge({
     bridgeExtensions: BRIDGE_EXTENSIONS,
     customSource: PAGE_HTML,
     initialContent: initialDocument ?? undefined,
     disableColorHighlight: true,
   });
+  // tentap returns an equivalent new object on each render, and its view repeats work for each one.
+  const [bridge] = useState(latestBridge);
   const [channel] = useState(() =>
     createNoteChannel(session, (payload) =>
       bridge.webviewRef.current?.postMessage(JSON.stringify({ type: 'action', payload })),

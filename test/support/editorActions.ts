@@ -5,6 +5,9 @@ import { createPlainDocument } from '@/models/note';
 
 import { advanceTime, renderApp } from './renderApp';
 
+/** tentap configures the page this long after mounting, and warns if it has unmounted. */
+const ANDROID_SETUP_DELAY_MS = 200;
+
 export function getWebView() {
   return screen.UNSAFE_getByType(WebView).instance;
 }
@@ -12,7 +15,7 @@ export function getWebView() {
 /** Waits until an editor that has just mounted has loaded its page and taken the focus. */
 export async function waitForEditor() {
   await advanceTime();
-  await advanceTime();
+  await advanceTime(ANDROID_SETUP_DELAY_MS);
 }
 
 export async function renderEditor(services, path) {
