@@ -11,6 +11,7 @@ import { browserAppearance } from './browser/browserAppearance';
 import { browserAssetReader } from './browser/browserAssetReader';
 import { createDevDeviceStatus } from './createDevDeviceStatus';
 import { createDevPhotoPicker } from './createDevPhotoPicker';
+import { createDevPurchaseService } from './createDevPurchaseService';
 import { openDevConnection } from './openDevConnection';
 import type { ScenarioName } from './scenarios';
 
@@ -37,5 +38,6 @@ export function createDevServices(
     nativeAppearance: isBrowser ? browserAppearance : Appearance,
     photoPicker: createDevPhotoPicker(),
     assetReader: isBrowser ? browserAssetReader : assetReader,
+    purchaseService: createDevPurchaseService(scenarioName, deviceStatus),
   };
 }

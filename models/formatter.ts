@@ -40,6 +40,7 @@ export interface Formatter {
   /** Formats the wall clock of the location where `time` was recorded. */
   formatTime: (time: Omit<EntryTime, 'localDate'>) => string;
   formatNumber: (value: number) => string;
+  formatCurrency: (amount: number, currencyCode: string) => string;
 }
 
 /** Formats dates, times and numbers for `locale`, independently of the device's time zone. */
@@ -67,5 +68,7 @@ export function createFormatter({ locale, uses24HourClock, today }: FormatterOpt
     },
     formatTime: (time) => timeFormat.format(getWallClockTimestamp(time)),
     formatNumber: (value) => numberFormat.format(value),
+    formatCurrency: (amount, currency) =>
+      new Intl.NumberFormat(locale, { style: 'currency', currency }).format(amount),
   };
 }

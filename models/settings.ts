@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ENTRY_ORDERS } from './entry';
+import { PRO_PLANS } from './purchases';
 import { THEME_IDS } from './theme';
 
 /** Per-device settings, which never sync. A missing or invalid value takes its default. */
@@ -9,6 +10,9 @@ export const settingsSchema = z.object({
   timelineOrder: z.enum(ENTRY_ORDERS).catch('newestFirst'),
   lastProjectId: z.string().nullable().catch(null),
   isPro: z.boolean().catch(false),
+  /** The latest plan. It survives a lapse, which distinguishes a former subscriber. */
+  proPlan: z.enum(PRO_PLANS).nullable().catch(null),
+  proWillRenew: z.boolean().nullable().catch(null),
   proExpiresAt: z.number().nullable().catch(null),
   hasSummaryConsent: z.boolean().catch(false),
   widgetStoryId: z.string().nullable().catch(null),

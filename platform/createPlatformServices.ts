@@ -12,6 +12,7 @@ import { openSqliteConnection } from './openSqliteConnection';
 import { createPhotoDirectory } from './photos/createPhotoDirectory';
 import { imageEncoder } from './photos/imageEncoder';
 import { photoPicker } from './photos/photoPicker';
+import { createPurchaseService } from './purchases/createPurchaseService';
 
 export function createPlatformServices(): Services {
   return {
@@ -22,5 +23,6 @@ export function createPlatformServices(): Services {
     nativeAppearance: Appearance,
     photoPicker,
     assetReader,
+    purchaseService: createPurchaseService(),
   };
 }

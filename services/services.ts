@@ -4,6 +4,7 @@ import type { DeviceStatus } from './deviceStatus';
 import type { NativeAppearance } from './nativeAppearance';
 import type { PhotoPicker } from './photos/photoPicker';
 import type { PhotoStorage } from './photos/photoStorage';
+import type { PurchaseService } from './purchases/purchaseService';
 import type { SettingsStore } from './settings/settingsStore';
 
 /** Everything that touches the device or the network. An entry point passes it to AppRoot. */
@@ -15,4 +16,5 @@ export interface Services {
   nativeAppearance: NativeAppearance;
   photoPicker: PhotoPicker;
   assetReader: AssetReader;
+  purchaseService: PurchaseService;
 }

@@ -5,20 +5,27 @@ import { createSettingsStore } from '@/services/settings/settingsStore';
 
 import { createTestDatabase } from './createTestDatabase';
 import { createFakePhotoPicker } from './fakes/fakePhotoPicker';
+import { createFakePurchaseService } from './fakes/fakePurchaseService';
 import { createMemoryPhotoStorage } from './fakes/memoryPhotoStorage';
 import { createMemoryStorage } from './fakes/memoryStorage';
 
 /** One fresh device on the free tier. Change its state with `deviceStatus.setState`. */
 export function createTestServices(overrides = {}) {
-  const deviceStatus = createStore(() => DEFAULT_DEVICE_STATE);
+  const {
+    database = createTestDatabase(),
+    settingsStore = createSettingsStore(createMemoryStorage(), 'settings'),
+    deviceStatus = createStore(() => DEFAULT_DEVICE_STATE),
+    photoStorage = createMemoryPhotoStorage(),
+  } = overrides;
   return {
-    database: createTestDatabase(),
-    settingsStore: createSettingsStore(createMemoryStorage(), 'settings'),
+    database,
+    settingsStore,
     deviceStatus,
-    photoStorage: createMemoryPhotoStorage(),
+    photoStorage,
     nativeAppearance: { setColorScheme: () => undefined },
     photoPicker: createFakePhotoPicker(),
     assetReader: { readBase64: async () => '' },
+    purchaseService: createFakePurchaseService(settingsStore),
     ...overrides,
   };
 }
