@@ -18,7 +18,7 @@ async function scrollTimeline(page, distance) {
 async function captureTabs(page, suffix) {
   await page.getByRole('tab', { name: 'Timeline' }).click();
   await page
-    .getByText(/^Day [\d,]+$/)
+    .getByRole('heading', { name: /Day [\d,]+$/ })
     .first()
     .waitFor();
   await captureScreenshot(page, `projectDetail/timeline-${suffix}`);
