@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
 import packageJson from './package.json';
 
@@ -9,6 +10,18 @@ const applicationId = isDevelopmentVariant
   : 'app.benchlight.journal';
 
 const ICON_BACKGROUND = '#15100F';
+
+const summaryVariablesSchema = z.object({
+  SUMMARY_SERVER_URL: z.url({ protocol: /^https$/ }),
+  SUMMARY_PROVIDER_NAME: z.string().trim().min(1),
+});
+
+/** A build with neither variable has no AI summaries. An incomplete or insecure pair fails. */
+function getSummaryServer(): { url: string; providerName: string } | undefined {
+  if (!process.env.SUMMARY_SERVER_URL && !process.env.SUMMARY_PROVIDER_NAME) return undefined;
+  const variables = summaryVariablesSchema.parse(process.env);
+  return { url: variables.SUMMARY_SERVER_URL, providerName: variables.SUMMARY_PROVIDER_NAME };
+}
 
 const config: ExpoConfig = {
   name: isDevelopmentVariant ? 'Benchlight Dev' : 'Benchlight',
@@ -32,6 +45,7 @@ const config: ExpoConfig = {
     },
     predictiveBackGestureEnabled: false,
   },
+  extra: { summaryServer: getSummaryServer() },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',

@@ -12,6 +12,7 @@ import { browserAssetReader } from './browser/browserAssetReader';
 import { createDevDeviceStatus } from './createDevDeviceStatus';
 import { createDevPhotoPicker } from './createDevPhotoPicker';
 import { createDevPurchaseService } from './createDevPurchaseService';
+import { createDevSummaryService } from './createDevSummaryService';
 import { openDevConnection } from './openDevConnection';
 import type { ScenarioName } from './scenarios';
 
@@ -39,5 +40,6 @@ export function createDevServices(
     photoPicker: createDevPhotoPicker(),
     assetReader: isBrowser ? browserAssetReader : assetReader,
     purchaseService: createDevPurchaseService(scenarioName, deviceStatus),
+    summaryService: createDevSummaryService(deviceStatus),
   };
 }

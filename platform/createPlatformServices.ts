@@ -13,8 +13,10 @@ import { createPhotoDirectory } from './photos/createPhotoDirectory';
 import { imageEncoder } from './photos/imageEncoder';
 import { photoPicker } from './photos/photoPicker';
 import { createPurchaseService } from './purchases/createPurchaseService';
+import { createSummaryService } from './summaries/createSummaryService';
 
 export function createPlatformServices(): Services {
+  const purchaseService = createPurchaseService();
   return {
     database: createDatabase(() => openSqliteConnection('benchlight.db')),
     settingsStore: createSettingsStore(AsyncStorage, 'settings'),
@@ -23,6 +25,7 @@ export function createPlatformServices(): Services {
     nativeAppearance: Appearance,
     photoPicker,
     assetReader,
-    purchaseService: createPurchaseService(),
+    purchaseService,
+    summaryService: createSummaryService(purchaseService),
   };
 }

@@ -6,6 +6,7 @@ import type { PhotoPicker } from './photos/photoPicker';
 import type { PhotoStorage } from './photos/photoStorage';
 import type { PurchaseService } from './purchases/purchaseService';
 import type { SettingsStore } from './settings/settingsStore';
+import type { SummaryService } from './summaries/summaryService';
 
 /** Everything that touches the device or the network. An entry point passes it to AppRoot. */
 export interface Services {
@@ -17,4 +18,6 @@ export interface Services {
   photoPicker: PhotoPicker;
   assetReader: AssetReader;
   purchaseService: PurchaseService;
+  /** Null in a build that names no summary server. */
+  summaryService: SummaryService | null;
 }

@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-function PendantLamp({ icon }: { icon: IconName }): ReactNode {
+export function PendantLamp({ icon }: { icon: IconName }): ReactNode {
   const { accent } = useTheme().palette;
   const styles = useStyles();
   const gradientId = useId();

@@ -54,7 +54,7 @@ export const listItemColumns = {
       order by created_at, id))`.mapWith((json: string): StoryTag[] => JSON.parse(json)),
 };
 
-function buildConditions(query: EntryListQuery): SQL[] {
+export function buildEntryConditions(query: Omit<EntryListQuery, 'limit'>): SQL[] {
   const { projectId, storyId, localDate, entryIds, after, order } = query;
   const conditions = [eq(entries.deleted, false), eq(projects.deleted, false)];
   if (projectId) conditions.push(eq(entries.projectId, projectId));
@@ -82,7 +82,7 @@ export async function selectEntries(
     .from(entries)
     .innerJoin(projects, eq(projects.id, entries.projectId))
     .innerJoin(entryExcerpts, eq(entryExcerpts.entryId, entries.id))
-    .where(and(...buildConditions(query)))
+    .where(and(...buildEntryConditions(query)))
     .orderBy(direction(entries.localDate), direction(entries.occurredAt), direction(entries.id))
     .limit(query.limit);
 }

@@ -6,6 +6,7 @@ import { createSettingsStore } from '@/services/settings/settingsStore';
 import { createTestDatabase } from './createTestDatabase';
 import { createFakePhotoPicker } from './fakes/fakePhotoPicker';
 import { createFakePurchaseService } from './fakes/fakePurchaseService';
+import { createFakeSummaryService } from './fakes/fakeSummaryService';
 import { createMemoryPhotoStorage } from './fakes/memoryPhotoStorage';
 import { createMemoryStorage } from './fakes/memoryStorage';
 
@@ -26,6 +27,7 @@ export function createTestServices(overrides = {}) {
     photoPicker: createFakePhotoPicker(),
     assetReader: { readBase64: async () => '' },
     purchaseService: createFakePurchaseService(settingsStore),
+    summaryService: createFakeSummaryService(deviceStatus),
     ...overrides,
   };
 }
