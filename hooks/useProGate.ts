@@ -1,19 +1,37 @@
-import { router } from 'expo-router';
-import { create } from 'zustand';
+import { router, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { isActionAllowed, type TierAction } from '@/models/tier';
 import { getUpgradePath } from '@/utils/routes';
 
+import { useServices } from './useServices';
 import { useSettings } from './useSettings';
 
-/** The action that opened Upgrade. Upgrade runs it after a purchase and clears it on exit. */
-export const usePendingActionStore = create<{ pendingAction: (() => void) | null }>(() => ({
-  pendingAction: null,
-}));
+/** The action that opened Upgrade. A function cannot be a route parameter. */
+let pendingAction: (() => void) | null = null;
 
-export function openUpgrade(pendingAction: (() => void) | null = null, themeId?: string): void {
-  usePendingActionStore.setState({ pendingAction });
-  router.push(getUpgradePath(themeId));
+export function openUpgrade(performAction: (() => void) | null = null, themeId?: string): void {
+  pendingAction = performAction;
+  Keyboard.dismiss();
+  // Unlike push, navigate opens only one screen after a double tap.
+  router.navigate(getUpgradePath(themeId));
+}
+
+/** When the calling screen closes, runs the pending action for a Pro user and otherwise drops it. */
+export function usePendingActionOnExit(): void {
+  const navigation = useNavigation();
+  const { settingsStore } = useServices();
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        const performAction = pendingAction;
+        pendingAction = null;
+        if (settingsStore.getSettings().isPro) performAction?.();
+      }),
+    [navigation, settingsStore],
+  );
 }
 
 interface ProGate {

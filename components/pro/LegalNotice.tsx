@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppPressable } from '@/components/ui/AppPressable';
+import { AppText } from '@/components/ui/AppText';
+import { sizes, spacing } from '@/constants/theme';
+import { openStorePage } from '@/hooks/pro/openStorePage';
+import { useServices } from '@/hooks/useServices';
+import { paths } from '@/utils/routes';
+
+function LegalLink({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  return (
+    <AppPressable role="link" onPress={onPress} style={styles.link}>
+      <AppText variant="caption" color="textSecondary" style={styles.linkLabel}>
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+export function LegalNotice({ renewalTerms }: { renewalTerms: string }): ReactNode {
+  const { t } = useTranslation();
+  const { termsUrl } = useServices().purchaseService;
+  return (
+    <View>
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.terms}>
+        {renewalTerms}
+      </AppText>
+      <View style={styles.links}>
+        <LegalLink label={t('pro.termsOfUse')} onPress={() => openStorePage(termsUrl)} />
+        <LegalLink label={t('pro.privacyPolicy')} onPress={() => router.push(paths.privacy)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  terms: { paddingHorizontal: spacing.xl },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  linkLabel: { textDecorationLine: 'underline' },
+});
