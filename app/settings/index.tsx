@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ProStatusCard } from '@/components/pro/ProStatusCard';
+import { RestorePurchasesRow } from '@/components/pro/RestorePurchasesRow';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { ThemeRow } from '@/components/themes/ThemeRow';
 import { ListRow } from '@/components/ui/ListRow';
@@ -19,6 +21,7 @@ export default function SettingsRoute(): ReactNode {
     <Screen>
       <ScreenHeader title={t('common.settings')} />
       <ScreenScrollView contentContainerStyle={styles.content}>
+        <ProStatusCard />
         <Section label={t('settings.appearance')}>
           <ThemeRow />
         </Section>
@@ -37,6 +40,7 @@ export default function SettingsRoute(): ReactNode {
             subtitle={t('privacy.summary')}
             onPress={() => router.push(paths.privacy)}
           />
+          <RestorePurchasesRow />
         </Section>
         <AppVersion />
       </ScreenScrollView>

@@ -1,7 +1,9 @@
+import { useEntitlementRefresh } from '@/hooks/pro/useEntitlementRefresh';
 import { useMaintenance } from '@/hooks/useMaintenance';
 
 /** Runs the work that belongs to no screen. As a leaf, its updates render nothing else. */
 export function BackgroundTasks(): null {
+  useEntitlementRefresh();
   useMaintenance();
   return null;
 }
