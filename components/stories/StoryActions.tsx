@@ -1,19 +1,43 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SummarySheet } from '@/components/summaries/SummarySheet';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
 import { NewEntryButton } from '@/components/ui/NewEntryButton';
+import { spacing } from '@/constants/theme';
+import { useSummaryControl } from '@/hooks/summaries/useSummaryControl';
 import type { StoryOverview } from '@/models/story';
 
 export function StoryActions({ story }: { story: StoryOverview }): ReactNode {
   const { t } = useTranslation();
+  const { isLocked, openSheet, sheetProps } = useSummaryControl();
+  const target = { projectId: story.projectId, storyId: story.id };
+
+  if (!story.span) {
+    return (
+      <ActionBar>
+        <NewEntryButton {...target} label={t('stories.detail.writeFirstEntry')} />
+      </ActionBar>
+    );
+  }
   return (
-    <ActionBar layout={story.span ? 'end' : 'fill'}>
-      <NewEntryButton
-        projectId={story.projectId}
-        storyId={story.id}
-        label={story.span ? t('common.newEntry') : t('stories.detail.writeFirstEntry')}
-      />
-    </ActionBar>
+    <>
+      <ActionBar layout="group">
+        <Button
+          variant="text"
+          icon={isLocked ? undefined : 'sparkles'}
+          label={t('summaries.title')}
+          isLocked={isLocked}
+          onPress={openSheet}
+          style={styles.button}
+        />
+        <NewEntryButton {...target} isFloating={false} style={styles.button} />
+      </ActionBar>
+      <SummarySheet target={target} title={story.name} {...sheetProps} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexShrink: 1, paddingHorizontal: spacing.lg } });

@@ -1,0 +1,65 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { playHaptic } from '@/hooks/playHaptic';
+import { useServices } from '@/hooks/useServices';
+import { useSettings } from '@/hooks/useSettings';
+import { i18n } from '@/locales/i18n';
+import type { SummaryTarget } from '@/models/summary';
+import { generateSummary } from '@/services/summaries/generateSummary';
+
+interface SummaryRequestState {
+  status: 'idle' | 'awaitingConsent' | 'pending';
+  /** The failure of the last request, unless it was cancelled. */
+  error: Error | null;
+  startRequest: () => void;
+  cancelRequest: () => void;
+}
+
+function announceOutcome(error: Error | null): void {
+  playHaptic(error ? 'error' : 'success');
+  AccessibilityInfo.announceForAccessibility(
+    i18n.t(error ? 'summaries.error.title' : 'summaries.ready'),
+  );
+}
+
+/** A started request waits for consent, then runs. Unmounting aborts it. */
+export function useSummaryRequest(
+  target: SummaryTarget,
+  startsOnMount: boolean,
+): SummaryRequestState {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const hasConsent = useSettings((settings) => settings.hasSummaryConsent);
+  const [isStarted, setIsStarted] = useState(startsOnMount);
+  const { mutate, reset, error } = useMutation({
+    mutationFn: (signal: AbortSignal) => generateSummary(services, target, signal),
+    // Waiting for the refetch keeps the previous summary from showing again before the new one.
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['records', 'summary'] }),
+    meta: { hasInlineError: true },
+  });
+
+  useEffect(() => {
+    if (!isStarted || !hasConsent) return undefined;
+    const controller = new AbortController();
+    mutate(controller.signal, {
+      onSettled: (_result, requestError) => {
+        setIsStarted(false);
+        announceOutcome(requestError);
+      },
+    });
+    return () => controller.abort();
+  }, [isStarted, hasConsent, mutate]);
+
+  const startedStatus = hasConsent ? 'pending' : 'awaitingConsent';
+  return {
+    status: isStarted ? startedStatus : 'idle',
+    error,
+    startRequest: () => setIsStarted(true),
+    cancelRequest: () => {
+      reset();
+      setIsStarted(false);
+    },
+  };
+}
