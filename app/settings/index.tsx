@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ProStatusCard } from '@/components/pro/ProStatusCard';
 import { RestorePurchasesRow } from '@/components/pro/RestorePurchasesRow';
 import { AppVersion } from '@/components/settings/AppVersion';
+import { SummaryConsentRow } from '@/components/summaries/SummaryConsentRow';
 import { ThemeRow } from '@/components/themes/ThemeRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -26,6 +27,7 @@ export default function SettingsRoute(): ReactNode {
           <ThemeRow />
         </Section>
         <Section label={t('settings.journal')}>
+          <SummaryConsentRow />
           <ListRow
             icon="trash-outline"
             title={t('recentlyDeleted.title')}
