@@ -1,0 +1,25 @@
+/** Splits `items` in order. An item larger than `maxSize` gets a chunk of its own. */
+export function chunkBySize<Item>(
+  items: readonly Item[],
+  getSize: (item: Item) => number,
+  maxSize: number,
+): Item[][] {
+  const chunks: Item[][] = [];
+  let chunkSize = 0;
+  for (const item of items) {
+    const size = getSize(item);
+    const lastChunk = chunks.at(-1);
+    if (lastChunk && chunkSize + size <= maxSize) {
+      lastChunk.push(item);
+      chunkSize += size;
+    } else {
+      chunks.push([item]);
+      chunkSize = size;
+    }
+  }
+  return chunks;
+}
+
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}

@@ -1,0 +1,8 @@
+import { attempt } from 'es-toolkit';
+import type { z } from 'zod';
+
+/** Returns null when `text` is not JSON or does not match `schema`. */
+export function parseJson<Value>(schema: z.ZodType<Value>, text: string): Value | null {
+  const [, value] = attempt(() => schema.parse(JSON.parse(text)));
+  return value;
+}
