@@ -16,9 +16,6 @@ import { seedScenario, selectScenario } from './scenarios';
 
 const isBrowser = Platform.OS === 'web';
 
-// For Playwright, which changes screens without reloading the page.
-Object.assign(globalThis, { pushRoute: router.push });
-
 export async function createDevApp(): Promise<ComponentType> {
   const scenarioName = await selectScenario();
   const openPhotoDirectory = isBrowser ? openBrowserPhotoDirectory : createPhotoDirectory;
@@ -35,6 +32,9 @@ export async function createDevApp(): Promise<ComponentType> {
     await seedScenario(scenarioName, services, photoDirectory);
   }
   if (!isBrowser) await registerDevMenu();
+
+  // For Playwright, to change screens without a reload and to set up states that no screen creates.
+  Object.assign(globalThis, { pushRoute: router.push, devDatabase: services.database });
 
   return function DevApp() {
     return <AppRoot services={services} components={components} />;
