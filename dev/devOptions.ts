@@ -8,7 +8,7 @@ export const DEV_OPTION_VALUES = {
   photoPermission: ['granted', 'denied'],
   database: ['working', 'failing'],
   store: ['working', 'slow', 'failing', 'pending', 'cancelled', 'lapsed'],
-  summary: ['working', 'slow', 'failing'],
+  summary: ['working', 'slow', 'failing', 'rateLimited', 'unconfigured'],
   cloud: ['available', 'signedOut', 'slow', 'full', 'otherAccount'],
 } as const;
 
