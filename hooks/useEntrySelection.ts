@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useEntries } from './journalQueries';
@@ -6,6 +7,8 @@ import { useSettings } from './useSettings';
 
 export interface EntrySelection {
   entryId: string | undefined;
+  /** `entryId` is undefined while this query loads and after it fails. */
+  firstEntryQuery: UseQueryResult;
   selectEntry: (entryId: string | null) => void;
 }
 
@@ -13,7 +16,7 @@ export interface EntrySelection {
 export function useEntrySelection(projectId: string): EntrySelection {
   const order = useSettings((settings) => settings.timelineOrder);
   const [requestedId, setRequestedId] = useState<string | null>(null);
-  const firstEntries = useEntries({ projectId, order, limit: 1 }).data;
+  const firstEntryQuery = useEntries({ projectId, order, limit: 1 });
   const requestedEntries = useEntries({
     projectId,
     entryIds: requestedId ? [requestedId] : [],
@@ -23,7 +26,8 @@ export function useEntrySelection(projectId: string): EntrySelection {
 
   const isRequestedMissing = requestedEntries?.length === 0;
   return {
-    entryId: requestedId && !isRequestedMissing ? requestedId : firstEntries?.[0]?.id,
+    entryId: requestedId && !isRequestedMissing ? requestedId : firstEntryQuery.data?.[0]?.id,
+    firstEntryQuery,
     selectEntry: setRequestedId,
   };
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { DraftObstacleRow } from '@/components/obstacles/DraftObstacleControls';
 import { spacing } from '@/constants/theme';
 import type { NoteEditor } from '@/hooks/editor/useNoteEditor';
 import type { PhotoPickerControls } from '@/hooks/editor/usePhotoPicker';
@@ -20,6 +21,7 @@ interface EditorBodyProps {
   noteEditor: NoteEditor;
   picker: PhotoPickerControls;
   shouldAutoFocus: boolean;
+  onLinkObstacles: () => void;
 }
 
 /** During typing the note fills the body. Otherwise the sections follow it in one scroll view. */
@@ -28,6 +30,7 @@ export function EditorBody({
   noteEditor,
   picker,
   shouldAutoFocus,
+  onLinkObstacles,
 }: EditorBodyProps): ReactNode {
   const padding = useContentPadding();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -57,6 +60,7 @@ export function EditorBody({
         <UnsupportedNote session={session} />
       )}
       {!isTyping && <PhotoSection session={session} picker={picker} />}
+      {!isTyping && <DraftObstacleRow session={session} onPress={onLinkObstacles} />}
     </ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { ObstaclePickerSheet } from '@/components/obstacles/ObstaclePickerSheet';
 import { ProjectPickerSheet } from '@/components/projects/ProjectPickerSheet';
 import { StoryPickerSheet } from '@/components/stories/StoryPickerSheet';
 import { ConfirmSheet } from '@/components/ui/sheet/ConfirmSheet';
@@ -14,7 +15,7 @@ import type { DraftSession } from '@/services/editor/draftSession';
 
 import { LinkSheet } from './LinkSheet';
 
-export type EditorSheetName = 'date' | 'stories' | 'project' | 'link' | 'discard';
+export type EditorSheetName = 'date' | 'stories' | 'obstacles' | 'project' | 'link' | 'discard';
 
 interface EditorSheetsProps {
   session: DraftSession;
@@ -37,6 +38,7 @@ export function EditorSheets({
   const isNewEntry = useStore(session.store, ({ draft }) => draft.entryId === null);
   const time = useStore(session.store, ({ draft }) => draft.content.time);
   const selectedStoryIds = useStore(session.store, ({ draft }) => draft.content.storyIds);
+  const selectedObstacleIds = useStore(session.store, ({ draft }) => draft.content.obstacleIds);
 
   return (
     <>
@@ -59,6 +61,14 @@ export function EditorSheets({
         onChange={(storyIds) => session.updateContent({ storyIds })}
         onClose={onClose}
       />
+      {openSheetName === 'obstacles' && (
+        <ObstaclePickerSheet
+          projectId={projectId}
+          selectedIds={selectedObstacleIds}
+          onChange={(obstacleIds) => session.updateContent({ obstacleIds })}
+          onClose={onClose}
+        />
+      )}
       <ProjectPickerSheet
         isOpen={openSheetName === 'project'}
         title={t('editor.project.title')}

@@ -80,9 +80,15 @@ export function EntryEditor({ initialDraft, shouldOpenCamera }: EntryEditorProps
         noteEditor={noteEditor}
         picker={picker}
         shouldAutoFocus={isContentEmpty(initialDraft.content) && !shouldOpenCamera}
+        onLinkObstacles={() => openSheet('obstacles')}
       />
       {isTyping && !isCompact && (
-        <PhotoStrip session={session} picker={picker} onShowPhotos={noteEditor.blurNote} />
+        <PhotoStrip
+          session={session}
+          picker={picker}
+          onShowPhotos={noteEditor.blurNote}
+          onLinkObstacles={() => openSheet('obstacles')}
+        />
       )}
       {isTyping ? (
         <EditorToolbar

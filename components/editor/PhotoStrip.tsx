@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { DraftObstacleChip } from '@/components/obstacles/DraftObstacleControls';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { spacing } from '@/constants/theme';
@@ -19,10 +20,16 @@ interface PhotoStripProps {
   session: DraftSession;
   picker: PhotoPickerControls;
   onShowPhotos: () => void;
+  onLinkObstacles: () => void;
 }
 
 /** The entry's attachments in one row, between the note and the toolbar. */
-export function PhotoStrip({ session, picker, onShowPhotos }: PhotoStripProps): ReactNode {
+export function PhotoStrip({
+  session,
+  picker,
+  onShowPhotos,
+  onLinkObstacles,
+}: PhotoStripProps): ReactNode {
   const { t } = useTranslation();
   const { paddingHorizontal } = useContentPadding();
   const photos = useStore(session.store, ({ draft }) => draft.content.photos);
@@ -57,6 +64,7 @@ export function PhotoStrip({ session, picker, onShowPhotos }: PhotoStripProps): 
           picker={picker}
         />
       </ScrollView>
+      <DraftObstacleChip session={session} onPress={onLinkObstacles} />
     </View>
   );
 }

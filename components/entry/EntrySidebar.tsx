@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EntryObstacles } from '@/components/obstacles/EntryObstacles';
 import { DurationBar } from '@/components/stories/DurationBar';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
@@ -36,7 +37,7 @@ function createScale(entry: EntryDetail, projectStories: StoryOverview[]): DateS
   };
 }
 
-/** The entry's stories with their durations, beside the note in a wide pane. */
+/** The entry's stories and obstacles with their durations, beside the note in a wide pane. */
 export function EntrySidebar({ entry }: { entry: EntryDetail }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -72,6 +73,7 @@ export function EntrySidebar({ entry }: { entry: EntryDetail }): ReactNode {
           </AppPressable>
         </CardSegment>
       ))}
+      <EntryObstacles entry={entry} variant="row" />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EntryObstacles } from '@/components/obstacles/EntryObstacles';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { StoryChip } from '@/components/ui/StoryChip';
@@ -29,6 +30,7 @@ export function EntryTags({ entry }: { entry: EntryDetail }): ReactNode {
             <StoryChip story={story} />
           </AppPressable>
         ))}
+        <EntryObstacles entry={entry} variant="chip" />
       </View>
       {dayNumber !== null && (
         <View style={styles.item}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
+import { SummaryTile } from '@/components/summaries/SummaryTile';
 import { sizes, spacing } from '@/constants/theme';
 import { type CollapsingHeader, EXPANDED_FADE_RANGE } from '@/hooks/useCollapsingHeader';
 import { useContentPadding } from '@/hooks/useContentPadding';
@@ -32,6 +33,7 @@ export function ExpandedHeader({ project, header }: ExpandedHeaderProps): ReactN
       <CoverBanner project={project} barHeight={collapsedHeight} />
       <View style={[styles.statisticsRow, { paddingHorizontal }]}>
         <StatisticsCard project={project} />
+        <SummaryTile project={project} />
       </View>
     </Animated.View>
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SummaryIconButton } from '@/components/summaries/SummaryIconButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigateBack';
@@ -50,6 +51,7 @@ export function ProjectBar({ project, header }: ProjectBarProps): ReactNode {
       <Animated.View aria-hidden={!isCollapsed} style={[styles.title, fadeStyle]}>
         <CollapsedTitle project={project} />
       </Animated.View>
+      {isCollapsed && <SummaryIconButton project={project} />}
       <IconButton
         icon="ellipsis-horizontal"
         label={t('projectDetail.menu.open')}

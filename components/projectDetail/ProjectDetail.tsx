@@ -6,9 +6,9 @@ import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useEntrySelection } from '@/hooks/useEntrySelection';
 import { PaneWidthContext } from '@/hooks/usePaneWidth';
 import type { ProjectOverview } from '@/models/project';
+import type { ProjectTab } from '@/utils/routes';
 
 import { ProjectPane } from './ProjectPane';
-import type { ProjectDetailTab } from './projectTabs';
 import { SelectedEntryPane } from './SelectedEntryPane';
 
 const MIN_TWO_PANE_WIDTH = 900;
@@ -16,8 +16,8 @@ const LIST_PANE_WIDTH = 400;
 
 interface ProjectDetailProps {
   project: ProjectOverview;
-  tab: ProjectDetailTab;
-  onSelectTab: (tab: ProjectDetailTab) => void;
+  tab: ProjectTab;
+  onSelectTab: (tab: ProjectTab) => void;
 }
 
 /** In a wide window, an entry opens in a second pane instead of its own screen. */

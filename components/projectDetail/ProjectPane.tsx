@@ -2,22 +2,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { ProjectObstacles } from '@/components/obstacles/ProjectObstacles';
 import { ProjectStories } from '@/components/stories/ProjectStories';
 import { durations, sizes } from '@/constants/theme';
 import { useCollapsingHeader } from '@/hooks/useCollapsingHeader';
 import type { ProjectOverview } from '@/models/project';
+import type { ProjectTab } from '@/utils/routes';
 
 import { CardsTab } from './CardsTab';
 import { ProjectBar } from './ProjectBar';
-import type { ProjectDetailTab } from './projectTabs';
 import { StickyTabBar } from './StickyTabBar';
 import { TimelineTab } from './TimelineTab';
 
 interface ProjectPaneProps {
   project: ProjectOverview;
-  tab: ProjectDetailTab;
+  tab: ProjectTab;
   selectedEntryId: string | undefined;
-  onSelectTab: (tab: ProjectDetailTab) => void;
+  onSelectTab: (tab: ProjectTab) => void;
   onPressEntry: (entryId: string) => void;
 }
 
@@ -35,7 +36,12 @@ export function ProjectPane({
   return (
     <>
       <ProjectBar project={project} header={header} />
-      <StickyTabBar header={header} selectedTab={tab} onSelectTab={onSelectTab} />
+      <StickyTabBar
+        projectId={project.id}
+        header={header}
+        selectedTab={tab}
+        onSelectTab={onSelectTab}
+      />
       <Animated.View
         key={tab}
         entering={FadeIn.duration(durations.medium)}
@@ -51,6 +57,9 @@ export function ProjectPane({
         )}
         {tab === 'cards' && <CardsTab projectId={project.id} onPressEntry={onPressEntry} />}
         {tab === 'stories' && <ProjectStories projectId={project.id} />}
+        {tab === 'obstacles' && (
+          <ProjectObstacles projectId={project.id} onPressEntry={onPressEntry} />
+        )}
       </Animated.View>
     </>
   );

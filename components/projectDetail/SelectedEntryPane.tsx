@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryPane } from '@/components/entry/EntryPane';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { EntrySelection } from '@/hooks/useEntrySelection';
 
@@ -13,7 +14,7 @@ interface SelectedEntryPaneProps {
 
 export function SelectedEntryPane({ selection, hasEntries }: SelectedEntryPaneProps): ReactNode {
   const { t } = useTranslation();
-  const { entryId, selectEntry } = selection;
+  const { entryId, firstEntryQuery, selectEntry } = selection;
 
   if (!hasEntries) {
     return (
@@ -24,7 +25,13 @@ export function SelectedEntryPane({ selection, hasEntries }: SelectedEntryPanePr
       />
     );
   }
-  if (!entryId) return <LoadingState />;
+  if (!entryId) {
+    return firstEntryQuery.isError ? (
+      <ErrorState onRetry={firstEntryQuery.refetch} />
+    ) : (
+      <LoadingState />
+    );
+  }
   return (
     <EntryPane entryId={entryId} onSelectEntry={selectEntry} onDeleted={() => selectEntry(null)} />
   );

@@ -1,35 +1,61 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { TabBar } from '@/components/ui/TabBar';
+import { useObstacles } from '@/hooks/obstacles/useObstacles';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { COLLAPSED_FADE_RANGE, type CollapsingHeader } from '@/hooks/useCollapsingHeader';
+import { openUpgrade, useProGate } from '@/hooks/useProGate';
+import { getProjectPath, type ProjectTab } from '@/utils/routes';
 
-import { PROJECT_TABS, type ProjectDetailTab } from './projectTabs';
+import { PROJECT_TABS } from './projectTabs';
 
 interface StickyTabBarProps {
+  projectId: string;
   header: CollapsingHeader;
-  selectedTab: ProjectDetailTab;
-  onSelectTab: (tab: ProjectDetailTab) => void;
+  selectedTab: ProjectTab;
+  onSelectTab: (tab: ProjectTab) => void;
 }
 
 /** Follows the bottom edge of the header as it collapses. */
-export function StickyTabBar({ header, selectedTab, onSelectTab }: StickyTabBarProps): ReactNode {
+export function StickyTabBar({
+  projectId,
+  header,
+  selectedTab,
+  onSelectTab,
+}: StickyTabBarProps): ReactNode {
   const { expansion, collapsedHeight } = header;
   const { t } = useTranslation();
   const styles = useStyles();
-  const tabs = PROJECT_TABS.map((key) => ({ key, label: t(`projectDetail.tabs.${key}`) }));
+  const { isLocked } = useProGate({ type: 'editObstacles' });
+  const hasNoObstacles = useObstacles({ projectId }).data?.length === 0;
+  const tabs = PROJECT_TABS.map((key) => ({
+    key,
+    label: t(`projectDetail.tabs.${key}`),
+    isLocked: isLocked && key === 'obstacles',
+  }));
   const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: expansion.get() }] }));
   // A scene is darkened only at the top of the screen, so lower down the tabs need a backing.
   const backingStyle = useAnimatedStyle(() => ({
     opacity: interpolate(expansion.get(), COLLAPSED_FADE_RANGE, [0, 1], 'clamp'),
   }));
 
+  function selectTab(tab: ProjectTab): void {
+    // Existing obstacles stay readable without Pro.
+    if (tab === 'obstacles' && isLocked && hasNoObstacles) {
+      // Upgrade still has the focus when the action runs, so `onSelectTab` would target its route.
+      openUpgrade(() => router.navigate(getProjectPath(projectId, tab)));
+    } else {
+      onSelectTab(tab);
+    }
+  }
+
   return (
     <Animated.View style={[styles.bar, { top: collapsedHeight }, positionStyle]}>
       <Animated.View style={[styles.backing, backingStyle]} />
-      <TabBar tabs={tabs} selectedKey={selectedTab} onSelect={onSelectTab} />
+      <TabBar tabs={tabs} selectedKey={selectedTab} onSelect={selectTab} />
     </Animated.View>
   );
 }

@@ -1,10 +1,8 @@
 import type { ProjectTab } from '@/utils/routes';
 
-export const PROJECT_TABS = ['timeline', 'cards', 'stories'] as const satisfies ProjectTab[];
-
-export type ProjectDetailTab = (typeof PROJECT_TABS)[number];
+export const PROJECT_TABS: readonly ProjectTab[] = ['timeline', 'cards', 'stories', 'obstacles'];
 
 /** Returns the Timeline tab for a missing or unknown route parameter. */
-export function parseProjectTab(parameter: string | undefined): ProjectDetailTab {
+export function parseProjectTab(parameter: string | undefined): ProjectTab {
   return PROJECT_TABS.find((tab) => tab === parameter) ?? 'timeline';
 }

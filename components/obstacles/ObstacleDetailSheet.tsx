@@ -1,0 +1,128 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EntryRow } from '@/components/ui/EntryRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Sheet } from '@/components/ui/sheet/Sheet';
+import { SheetBody } from '@/components/ui/sheet/SheetBody';
+import { SheetFooter } from '@/components/ui/sheet/SheetFooter';
+import { spacing } from '@/constants/theme';
+import { useDurationFormatter } from '@/hooks/obstacles/useDurationFormatter';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useProGate } from '@/hooks/useProGate';
+import { toLocalDate } from '@/models/localDate';
+import type { ObstacleOverview } from '@/models/obstacle';
+
+import { EntryRowGroup } from './EntryRowGroup';
+import { ObstacleIcon } from './ObstacleIcon';
+import { ResolutionButton } from './ResolutionButton';
+
+interface ObstacleDetailSheetProps {
+  obstacle: ObstacleOverview;
+  onEdit: () => void;
+  onPressEntry: (entryId: string) => void;
+  onClose: () => void;
+}
+
+export function ObstacleDetailSheet({
+  obstacle,
+  onEdit,
+  onPressEntry,
+  onClose,
+}: ObstacleDetailSheetProps): ReactNode {
+  const { title, detail, state, openedAt, linkedEntries } = obstacle;
+  const { t } = useTranslation();
+  const { today, formatDate, formatRelativeDate, formatNumber } = useFormatter();
+  const formatDuration = useDurationFormatter();
+  const { isLocked } = useProGate({ type: 'editObstacles' });
+  const openedDate = toLocalDate(openedAt);
+  const dates = compact([
+    openedDate < today && t('obstacles.openedOn', { date: formatDate(openedDate, 'short') }),
+    formatDuration(obstacle),
+  ]);
+
+  // The title is in the body because SheetHeader would truncate a long one.
+  return (
+    <Sheet isOpen onClose={onClose}>
+      <View style={styles.header}>
+        <ObstacleIcon state={state} size={16} />
+        <AppText variant="label" color="accent" style={styles.flexible}>
+          {t(`obstacles.states.${state}`)}
+        </AppText>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          color="textSecondary"
+          onPress={onClose}
+        />
+      </View>
+      <SheetBody style={styles.body}>
+        <View style={styles.title}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textTertiary">
+            {dates.join(' · ')}
+          </AppText>
+        </View>
+        {detail ? (
+          <AppText selectable color="textSecondary">
+            {detail}
+          </AppText>
+        ) : null}
+        {linkedEntries.length > 0 && (
+          <View>
+            <SectionLabel
+              label={t('obstacles.linkedEntries')}
+              detail={formatNumber(linkedEntries.length)}
+            />
+            <EntryRowGroup
+              entryIds={linkedEntries.map(({ id }) => id)}
+              renderRow={(entry) => (
+                <EntryRow
+                  entry={entry}
+                  caption={formatRelativeDate(entry.localDate, 'short')}
+                  onPress={() => onPressEntry(entry.id)}
+                />
+              )}
+            />
+          </View>
+        )}
+      </SheetBody>
+      {!isLocked && (
+        <SheetFooter>
+          <View style={styles.actions}>
+            <Button
+              variant="secondary"
+              icon="create-outline"
+              label={t('common.edit')}
+              aria-label={t('obstacles.editor.editTitle')}
+              onPress={onEdit}
+              style={styles.flexible}
+            />
+            <ResolutionButton obstacle={obstacle} onToggled={onClose} style={styles.flexible} />
+          </View>
+        </SheetFooter>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
+  body: { paddingTop: 0 },
+  title: { gap: spacing.xs },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  flexible: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react';
+
+import type { ObstacleOverview } from '@/models/obstacle';
+
+import { ObstacleDetailSheet } from './ObstacleDetailSheet';
+import { ObstacleEditorSheet } from './ObstacleEditorSheet';
+
+interface ObstacleSheetsProps {
+  /** The detail sheet is open while it is defined. */
+  obstacle: ObstacleOverview | undefined;
+  onPressEntry: (entryId: string) => void;
+  onClose: () => void;
+}
+
+/** The detail sheet of an obstacle, and the editor that replaces it. */
+export function ObstacleSheets({
+  obstacle,
+  onPressEntry,
+  onClose,
+}: ObstacleSheetsProps): ReactNode {
+  // A snapshot, so that the editor keeps its input when a sync changes or deletes the obstacle.
+  const [editedObstacle, setEditedObstacle] = useState<ObstacleOverview | null>(null);
+
+  if (editedObstacle) {
+    return (
+      <ObstacleEditorSheet
+        projectId={editedObstacle.projectId}
+        baseObstacle={editedObstacle}
+        onClose={() => setEditedObstacle(null)}
+      />
+    );
+  }
+  if (!obstacle) return null;
+  return (
+    <ObstacleDetailSheet
+      obstacle={obstacle}
+      onEdit={() => {
+        onClose();
+        setEditedObstacle(obstacle);
+      }}
+      onPressEntry={(entryId) => {
+        onClose();
+        onPressEntry(entryId);
+      }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, StyleSheet } from 'react-native';
+
+import { Thumbnail } from '@/components/photos/Thumbnail';
+import { AppPressable } from '@/components/ui/AppPressable';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { spacing, sizes } from '@/constants/theme';
+import { useDurationFormatter } from '@/hooks/obstacles/useDurationFormatter';
+import type { ObstacleOverview } from '@/models/obstacle';
+
+import { ObstacleIcon } from './ObstacleIcon';
+import { ResolutionButton } from './ResolutionButton';
+
+const MAX_THUMBNAIL_COUNT = 2;
+
+interface OpenObstacleCardProps {
+  obstacle: ObstacleOverview;
+  onPress: () => void;
+}
+
+/** Its buttons are siblings, because a screen reader cannot reach a button inside another. */
+export function OpenObstacleCard({ obstacle, onPress }: OpenObstacleCardProps): ReactNode {
+  const { title, detail, linkedEntries } = obstacle;
+  const { t } = useTranslation();
+  const formatDuration = useDurationFormatter();
+
+  return (
+    <Card style={styles.card}>
+      <AppPressable onPress={onPress} style={styles.summary}>
+        <View style={styles.titleRow}>
+          <View style={styles.icon}>
+            <ObstacleIcon state="open" size={16} />
+          </View>
+          <AppText variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        {detail ? (
+          <AppText variant="bodySmall" color="textSecondary" numberOfLines={3}>
+            {detail}
+          </AppText>
+        ) : null}
+      </AppPressable>
+      <View style={styles.footer}>
+        <AppPressable onPress={onPress} style={styles.links}>
+          {linkedEntries.slice(0, MAX_THUMBNAIL_COUNT).map(({ id, firstPhotoId }) => (
+            <Thumbnail key={id} photoId={firstPhotoId} size={36} />
+          ))}
+          <View style={[styles.captions, linkedEntries.length > 0 && styles.besideThumbnails]}>
+            <AppText variant="caption" color="textSecondary">
+              {linkedEntries.length > 0
+                ? t('obstacles.linkedEntryCount', { count: linkedEntries.length })
+                : t('obstacles.noLinkedEntries')}
+            </AppText>
+            <AppText variant="caption" color="textTertiary">
+              {formatDuration(obstacle)}
+            </AppText>
+          </View>
+        </AppPressable>
+        <ResolutionButton obstacle={obstacle} variant="tonal" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.sm },
+  summary: {
+    minHeight: sizes.touchTarget,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  titleRow: { flexDirection: 'row', gap: spacing.sm },
+  icon: { paddingTop: spacing.xs },
+  title: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  links: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  captions: { flexShrink: 1 },
+  besideThumbnails: { paddingLeft: 6 },
+});
