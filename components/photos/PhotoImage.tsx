@@ -14,9 +14,16 @@ interface PhotoImageProps {
   variant?: PhotoVariant;
   /** Must give the frame a size. The photo covers it. */
   style: StyleProp<ViewStyle>;
+  /** Replaces the default placeholder while the file is not on this device. */
+  placeholder?: ReactNode;
 }
 
-export function PhotoImage({ photoId, variant = 'thumbnail', style }: PhotoImageProps): ReactNode {
+export function PhotoImage({
+  photoId,
+  variant = 'thumbnail',
+  style,
+  placeholder,
+}: PhotoImageProps): ReactNode {
   const styles = useStyles();
   const uri = usePhotoUri(photoId, variant);
   return (
@@ -30,7 +37,7 @@ export function PhotoImage({ photoId, variant = 'thumbnail', style }: PhotoImage
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <PhotoPlaceholder />
+        (placeholder ?? <PhotoPlaceholder photoId={photoId} />)
       )}
     </View>
   );

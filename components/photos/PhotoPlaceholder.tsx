@@ -1,17 +1,71 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import type { ColorToken } from '@/constants/palettes';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
+import { usePlaceholderState } from '@/hooks/sync/usePlaceholderState';
+import type { PhotoPlaceholderState } from '@/models/sync';
+import type { ImageSize } from '@/services/photos/photoStorage';
 
-/** Fills the frame of a photo whose file is not on this device. */
-export function PhotoPlaceholder(): ReactNode {
+/** The smallest frames that fit each text at a font scale of 1. */
+const MIN_TITLE_FRAME = { width: 104, height: 84 };
+const MIN_MESSAGE_FRAME = { width: 240, height: 180 };
+
+const ICONS: Record<PhotoPlaceholderState, { name: IconName; color: ColorToken }> = {
+  waiting: { name: 'cloud-outline', color: 'textSecondary' },
+  downloading: { name: 'cloud-download-outline', color: 'accent' },
+  failed: { name: 'alert-circle-outline', color: 'danger' },
+  missing: { name: 'cloud-offline-outline', color: 'textSecondary' },
+};
+
+/** Fills the frame of a photo whose file is not on this device, with as much text as fits. */
+export function PhotoPlaceholder({ photoId }: { photoId: string }): ReactNode {
+  const { t } = useTranslation();
+  const state = usePlaceholderState(photoId);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
+  const [frame, setFrame] = useState<ImageSize>({ width: 0, height: 0 });
+
+  const canFit = ({ width, height }: ImageSize): boolean =>
+    frame.width >= width * fontScale && frame.height >= height * fontScale;
+  const hasMessage = canFit(MIN_MESSAGE_FRAME);
+
   return (
-    <View style={styles.placeholder}>
-      <Icon name="image-outline" color="textTertiary" />
+    <View onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)} style={styles.placeholder}>
+      {state && <Icon {...ICONS[state]} size={hasMessage ? 32 : 20} />}
+      {state && canFit(MIN_TITLE_FRAME) && (
+        <AppText
+          variant={hasMessage ? 'heading' : 'captionMedium'}
+          color={hasMessage ? 'textPrimary' : 'textSecondary'}
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {t(`sync.photo.${state}.title`)}
+        </AppText>
+      )}
+      {state && hasMessage && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={{ maxWidth: MIN_MESSAGE_FRAME.width * fontScale }}
+        >
+          {t(`sync.photo.${state}.message`)}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  placeholder: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+  },
 });

@@ -1,0 +1,33 @@
+import { type ReactNode, useState } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+
+import { getSyncAppearance } from './getSyncAppearance';
+import { SyncBadge } from './SyncBadge';
+import { SyncSheet } from './SyncSheet';
+
+/** The Settings row that shows the sync status and opens its details. */
+export function SyncRow(): ReactNode {
+  const { status, description } = useSyncStatus();
+  const { icon, badge } = getSyncAppearance(status);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={description.title}
+        subtitle={description.summary}
+        trailing={badge ? <SyncBadge kind={badge} /> : undefined}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <SyncSheet
+        isOpen={isSheetOpen}
+        status={status}
+        description={description}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}

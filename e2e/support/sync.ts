@@ -1,0 +1,39 @@
+import { paths } from '@/utils/routes';
+
+import { getButton } from './editor';
+import { collectErrors, expect, openApp, setDevOptions, test as previewTest } from './preview';
+
+/** `otherPage` is a second device. Pass a random `account` option to isolate a test's cloud. */
+export const test = previewTest.extend({
+  otherPage: async ({ browser }, runTest) => {
+    const page = await browser.newPage();
+    const errors = collectErrors(page);
+    await runTest(page);
+    await page.close();
+    expect(errors).toEqual([]);
+  },
+});
+
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true }).last();
+}
+
+export async function closeSheet(page) {
+  await getButton(page.getByRole('dialog'), 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Opens Settings with the `options` of `openApp`, and waits until the first sync has ended. */
+export async function openSyncedApp(page, options) {
+  await openApp(page, paths.settings, options);
+  await getButton(page, /^Turn on sync,/).click();
+  await getButton(page, 'Turn on sync').click();
+  await expect(getButton(page, 'Sync now')).toHaveAttribute('aria-busy', 'false');
+  await closeSheet(page);
+}
+
+/** A reconnection starts a sync without leaving the open screen. */
+export async function reconnectDevice(page) {
+  await setDevOptions(page, { network: 'offline' });
+  await setDevOptions(page, { network: 'online' });
+}
