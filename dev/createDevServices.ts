@@ -4,6 +4,7 @@ import { createDatabase } from '@/services/database/database';
 import { createPhotoStorage, type PhotoDirectory } from '@/services/photos/photoStorage';
 import type { Services } from '@/services/services';
 import { createSettingsStore } from '@/services/settings/settingsStore';
+import { createSyncEngine } from '@/services/sync/createSyncEngine';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Appearance, Platform } from 'react-native';
 
@@ -15,6 +16,7 @@ import { createDevPurchaseService } from './createDevPurchaseService';
 import { createDevSummaryService } from './createDevSummaryService';
 import { openDevConnection } from './openDevConnection';
 import type { ScenarioName } from './scenarios';
+import { createDevSyncStore } from './sync/createDevSyncStore';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -30,6 +32,7 @@ export function createDevServices(
     photoDirectory,
     isBrowser ? { ...imageEncoder, deleteTemporaryFile: URL.revokeObjectURL } : imageEncoder,
   );
+  const syncStore = createDevSyncStore(scenarioName);
 
   return {
     database,
@@ -40,6 +43,7 @@ export function createDevServices(
     photoPicker: createDevPhotoPicker(),
     assetReader: isBrowser ? browserAssetReader : assetReader,
     purchaseService: createDevPurchaseService(scenarioName, deviceStatus),
+    syncEngine: createSyncEngine({ database, deviceStatus, photoStorage, syncStore }),
     summaryService: createDevSummaryService(deviceStatus),
   };
 }

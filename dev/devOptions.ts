@@ -9,7 +9,15 @@ export const DEV_OPTION_VALUES = {
   database: ['working', 'failing'],
   store: ['working', 'slow', 'failing', 'pending', 'cancelled', 'lapsed'],
   summary: ['working', 'slow', 'failing', 'rateLimited', 'unconfigured'],
-  cloud: ['available', 'signedOut', 'slow', 'full', 'otherAccount'],
+  cloud: [
+    'available',
+    'signedOut',
+    'unreachable',
+    'slow',
+    'full',
+    'refusingPhotos',
+    'otherAccount',
+  ],
 } as const;
 
 export type DevOptions = {

@@ -5,6 +5,7 @@ import { createDatabase } from '@/services/database/database';
 import { createPhotoStorage } from '@/services/photos/photoStorage';
 import type { Services } from '@/services/services';
 import { createSettingsStore } from '@/services/settings/settingsStore';
+import { createSyncEngine } from '@/services/sync/createSyncEngine';
 
 import { createDeviceStatus } from './createDeviceStatus';
 import { assetReader } from './editor/assetReader';
@@ -14,18 +15,28 @@ import { imageEncoder } from './photos/imageEncoder';
 import { photoPicker } from './photos/photoPicker';
 import { createPurchaseService } from './purchases/createPurchaseService';
 import { createSummaryService } from './summaries/createSummaryService';
+import { createSyncStore } from './sync/createSyncStore';
 
 export function createPlatformServices(): Services {
   const purchaseService = createPurchaseService();
+  const database = createDatabase(() => openSqliteConnection('benchlight.db'));
+  const deviceStatus = createDeviceStatus();
+  const photoStorage = createPhotoStorage(createPhotoDirectory('photos'), imageEncoder);
   return {
-    database: createDatabase(() => openSqliteConnection('benchlight.db')),
+    database,
     settingsStore: createSettingsStore(AsyncStorage, 'settings'),
-    deviceStatus: createDeviceStatus(),
-    photoStorage: createPhotoStorage(createPhotoDirectory('photos'), imageEncoder),
+    deviceStatus,
+    photoStorage,
     nativeAppearance: Appearance,
     photoPicker,
     assetReader,
     purchaseService,
+    syncEngine: createSyncEngine({
+      database,
+      deviceStatus,
+      photoStorage,
+      syncStore: createSyncStore(),
+    }),
     summaryService: createSummaryService(purchaseService),
   };
 }

@@ -7,6 +7,7 @@ import type { PhotoStorage } from './photos/photoStorage';
 import type { PurchaseService } from './purchases/purchaseService';
 import type { SettingsStore } from './settings/settingsStore';
 import type { SummaryService } from './summaries/summaryService';
+import type { SyncEngine } from './sync/syncEngine';
 
 /** Everything that touches the device or the network. An entry point passes it to AppRoot. */
 export interface Services {
@@ -18,6 +19,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   assetReader: AssetReader;
   purchaseService: PurchaseService;
+  syncEngine: SyncEngine;
   /** Null in a build that names no summary server. */
   summaryService: SummaryService | null;
 }

@@ -7,6 +7,7 @@ import { ProStatusCard } from '@/components/pro/ProStatusCard';
 import { RestorePurchasesRow } from '@/components/pro/RestorePurchasesRow';
 import { AppVersion } from '@/components/settings/AppVersion';
 import { SummaryConsentRow } from '@/components/summaries/SummaryConsentRow';
+import { SyncRow } from '@/components/sync/SyncRow';
 import { ThemeRow } from '@/components/themes/ThemeRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -27,6 +28,7 @@ export default function SettingsRoute(): ReactNode {
           <ThemeRow />
         </Section>
         <Section label={t('settings.journal')}>
+          <SyncRow />
           <SummaryConsentRow />
           <ListRow
             icon="trash-outline"

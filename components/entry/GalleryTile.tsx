@@ -7,6 +7,7 @@ import { PhotoImage } from '@/components/photos/PhotoImage';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { fixedColors } from '@/constants/palettes';
+import { usePlaceholderState } from '@/hooks/sync/usePlaceholderState';
 import type { EntryDetail } from '@/models/entry';
 import { MAX_PHOTOS_PER_ENTRY } from '@/models/limits';
 import { getPhotoViewerPath } from '@/utils/routes';
@@ -19,12 +20,14 @@ interface GalleryTileProps {
 
 export function GalleryTile({ entry, photoId, style }: GalleryTileProps): ReactNode {
   const { t } = useTranslation();
+  const placeholderState = usePlaceholderState(photoId);
   const position = entry.photoIds.indexOf(photoId) + 1;
   const total = entry.photoIds.length;
 
   return (
     <AppPressable
       aria-label={t('entry.photoLabel', { position, total })}
+      accessibilityHint={placeholderState && t(`sync.photo.${placeholderState}.message`)}
       onPress={() => router.push(getPhotoViewerPath(entry.id, photoId))}
       style={style}
     >

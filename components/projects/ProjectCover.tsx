@@ -21,16 +21,27 @@ interface ProjectCoverProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Decorative: the project's cover photo, or its initial when it has no photo. */
+/** Decorative: the project's cover photo, or its initial when this device has none. */
 export function ProjectCover({ project, variant, style }: ProjectCoverProps): ReactNode {
   const { isAnimated } = useTheme();
-  if (project.displayedCoverPhotoId) {
-    return <PhotoImage photoId={project.displayedCoverPhotoId} variant={variant} style={style} />;
-  }
-  return (
-    <View aria-hidden style={[styles.frame, style]}>
+  const artwork = (
+    <>
       {isAnimated ? <SceneCover style={StyleSheet.absoluteFill} /> : <BlueprintGrid />}
       <CoverMonogram name={project.name} />
+    </>
+  );
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {project.displayedCoverPhotoId ? (
+        <PhotoImage
+          photoId={project.displayedCoverPhotoId}
+          variant={variant}
+          placeholder={artwork}
+          style={[styles.frame, StyleSheet.absoluteFill]}
+        />
+      ) : (
+        artwork
+      )}
     </View>
   );
 }

@@ -6,16 +6,22 @@ const ANIMATION_DURATION_MS = 600;
 
 export { expect };
 
+/** Returns an array that receives every error that `page` throws or logs. */
+export function collectErrors(page) {
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.stack));
+  page.on('console', (message) => {
+    // Chromium logs each HTTP error status, including those that a test provokes.
+    const isNetworkLog = message.text().startsWith('Failed to load resource');
+    if (message.type() === 'error' && !isNetworkLog) errors.push(message.text());
+  });
+  return errors;
+}
+
 /** A test also fails when its page throws or logs an error. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
-    const errors = [];
-    page.on('pageerror', (error) => errors.push(error.stack));
-    page.on('console', (message) => {
-      // Chromium logs each HTTP error status, including those that a test provokes.
-      const isNetworkLog = message.text().startsWith('Failed to load resource');
-      if (message.type() === 'error' && !isNetworkLog) errors.push(message.text());
-    });
+    const errors = collectErrors(page);
     await runTest(page);
     expect(errors).toEqual([]);
   },

@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createSignedOutSyncStore } from '@/dev/sync/createSignedOutSyncStore';
 import { DEFAULT_DEVICE_STATE } from '@/services/deviceStatus';
 import { createSettingsStore } from '@/services/settings/settingsStore';
+import { createSyncEngine } from '@/services/sync/createSyncEngine';
 
 import { createTestDatabase } from './createTestDatabase';
 import { createFakePhotoPicker } from './fakes/fakePhotoPicker';
@@ -17,6 +19,7 @@ export function createTestServices(overrides = {}) {
     settingsStore = createSettingsStore(createMemoryStorage(), 'settings'),
     deviceStatus = createStore(() => DEFAULT_DEVICE_STATE),
     photoStorage = createMemoryPhotoStorage(),
+    syncStore = createSignedOutSyncStore(),
   } = overrides;
   return {
     database,
@@ -28,6 +31,7 @@ export function createTestServices(overrides = {}) {
     assetReader: { readBase64: async () => '' },
     purchaseService: createFakePurchaseService(settingsStore),
     summaryService: createFakeSummaryService(deviceStatus),
+    syncEngine: createSyncEngine({ database, deviceStatus, photoStorage, syncStore }),
     ...overrides,
   };
 }
