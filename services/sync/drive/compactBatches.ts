@@ -11,7 +11,6 @@ import {
   uploadBatches,
 } from './storeFiles';
 
-export const MAX_SMALL_FILE_COUNT = 50;
 const SMALL_FILE_BYTES = MAX_BATCH_BYTES / 2;
 
 /**
@@ -30,23 +29,30 @@ export async function replaceBatches(
   await client.deleteFiles(isSubset(listedIds, sourceIds) ? sourceIds : replacementIds);
 }
 
-/** Merges the small files among `batchFiles` when there are more than `MAX_SMALL_FILE_COUNT`. */
-export async function compactBatches(
+/** Returns a function that merges the small files once they exceed `maxSmallFileCount`. */
+export function createCompactor(
   client: DriveClient,
-  batchFiles: readonly DriveFile[],
-): Promise<void> {
-  const smallFiles = batchFiles.filter(({ size }) => size < SMALL_FILE_BYTES);
-  if (smallFiles.length <= MAX_SMALL_FILE_COUNT) return;
+  maxSmallFileCount: number,
+): (batchFiles: DriveFile[]) => Promise<void> {
+  const unreadableIds = new Set<string>();
 
-  const sources: Batch[] = [];
-  for (const file of smallFiles) {
-    const batch = await downloadBatch(client, file);
-    // Another device is replacing the same files.
-    if (batch.state === 'missing') return;
-    if (batch.state === 'readable') sources.push(batch);
-  }
-  const { winners, conflicts, unreadableRecords } = mergeWireRecords(
-    sources.flatMap(({ records }) => records),
-  );
-  await replaceBatches(client, sources, [...winners, ...conflicts, ...unreadableRecords]);
+  return async (batchFiles) => {
+    const smallFiles = batchFiles.filter(
+      ({ id, size }) => size < SMALL_FILE_BYTES && !unreadableIds.has(id),
+    );
+    if (smallFiles.length <= maxSmallFileCount) return;
+
+    const sources: Batch[] = [];
+    for (const file of smallFiles) {
+      const batch = await downloadBatch(client, file);
+      // Another device is replacing the same files.
+      if (batch.state === 'missing') return;
+      if (batch.state === 'readable') sources.push(batch);
+      else unreadableIds.add(file.id);
+    }
+    const { winners, conflicts, unreadableRecords } = mergeWireRecords(
+      sources.flatMap(({ records }) => records),
+    );
+    await replaceBatches(client, sources, [...winners, ...conflicts, ...unreadableRecords]);
+  };
 }

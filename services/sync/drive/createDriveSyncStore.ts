@@ -1,7 +1,7 @@
 import type { SyncStore } from '@/services/sync/syncStore';
 import type { TransferFiles } from '@/services/sync/transferFiles';
 
-import { compactBatches } from './compactBatches';
+import { createCompactor } from './compactBatches';
 import { createDriveClient, type DriveFile } from './createDriveClient';
 import { createDrivePhotos } from './createDrivePhotos';
 import { createDriveSession } from './createDriveSession';
@@ -15,16 +15,20 @@ interface DriveDependencies {
   baseUrl: string;
   authorization: DriveAuthorization;
   files: TransferFiles;
+  /** A push compacts the small batch files when there are more than this. */
+  maxSmallFileCount?: number;
 }
 
 export function createDriveSyncStore({
   baseUrl,
   authorization,
   files,
+  maxSmallFileCount = 50,
 }: DriveDependencies): SyncStore {
   const { sendRequest, ...accountCalls } = createDriveSession(baseUrl, authorization);
   const client = createDriveClient(baseUrl, sendRequest);
   const photos = createDrivePhotos(client, files);
+  const compactBatches = createCompactor(client, maxSmallFileCount);
   /** From the latest pull, so that a push needs no listing to decide on a compaction. */
   let compactionCandidates: DriveFile[] = [];
 
@@ -38,7 +42,7 @@ export function createDriveSyncStore({
     },
     pushRecords: async (records, token) => {
       const fileIds = await uploadBatches(client, records);
-      await compactBatches(client, compactionCandidates);
+      await compactBatches(compactionCandidates);
       compactionCandidates = [];
       return { token: addAppliedIds(token, fileIds), rejectedRecords: [] };
     },

@@ -1,4 +1,4 @@
-import { difference, intersection } from 'es-toolkit';
+import { difference, intersection, isSubset } from 'es-toolkit';
 import { z } from 'zod';
 
 import { chunkBySize } from '@/services/sync/chunkBySize';
@@ -39,16 +39,22 @@ async function createFirstPosition(client: DriveClient, storeIds: string[]): Pro
   };
 }
 
-/** Returns null when `token` is invalid or the store ids changed after it was issued. */
+/** Returns null when `token` is invalid or anything was removed after it was issued. */
 async function resumePosition(
   client: DriveClient,
-  storeIds: string[],
+  { storeIds, batchFiles }: StoreListing,
   token: string,
 ): Promise<Position | null> {
   const position = parseJson(positionSchema, token);
-  if (!position || difference(storeIds, position.storeIds).length > 0) return null;
+  if (!position || !isSubset(position.storeIds, storeIds)) return null;
+
+  // A compaction adds a file. Without a new one, a deleted batch file means a wipe in progress.
+  const batchIds = batchFiles.map(({ id }) => id);
+  const requiredIds = isSubset(position.appliedIds, batchIds)
+    ? [...position.storeIds, ...position.appliedIds]
+    : position.storeIds;
   // A listing can lag behind a creation, so only a request by id proves that a file is deleted.
-  for (const unlistedId of difference(position.storeIds, storeIds)) {
+  for (const unlistedId of difference(requiredIds, [...storeIds, ...batchIds])) {
     if ((await client.downloadFile(unlistedId)) === null) return null;
   }
   return position;
@@ -57,13 +63,14 @@ async function resumePosition(
 /** Returns the next page of the files in `listing` that `token` does not cover. */
 export async function pullBatches(
   client: DriveClient,
-  { storeIds, batchFiles }: StoreListing,
+  listing: StoreListing,
   token: string | null,
 ): Promise<PullPage> {
+  const { storeIds, batchFiles } = listing;
   const position =
     token === null
       ? await createFirstPosition(client, storeIds)
-      : await resumePosition(client, storeIds, token);
+      : await resumePosition(client, listing, token);
   if (!position) return { records: [], token: '', hasMore: false, isResyncRequired: true };
 
   const skippedIds = new Set([...position.appliedIds, ...position.missingIds]);

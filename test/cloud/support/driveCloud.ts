@@ -2,6 +2,9 @@ import { dataUriFiles } from '@/dev/sync/dataUriFiles';
 import { startDriveStandIn } from '@/dev/sync/driveStandIn/startDriveStandIn';
 import { createDriveSyncStore } from '@/services/sync/drive/createDriveSyncStore';
 
+/** Low, so that the simulation also compacts. */
+export const MAX_SMALL_FILE_COUNT = 4;
+
 /** Issues a new token after each `clearToken`. */
 export function createFakeAuthorization(accountId = 'maker') {
   const authorization = {
@@ -25,7 +28,22 @@ export async function createDriveCloud(options = {}) {
     standIn,
     account,
     createStore: (authorization = createFakeAuthorization(), files = dataUriFiles) =>
-      createDriveSyncStore({ baseUrl: standIn.url, authorization, files }),
+      createDriveSyncStore({
+        baseUrl: standIn.url,
+        authorization,
+        files,
+        maxSmallFileCount: MAX_SMALL_FILE_COUNT,
+      }),
+    listFiles: (namePrefix) =>
+      [...account.files.values()].filter(({ name }) => name.startsWith(namePrefix)),
+    /** Runs `intercept` before the first matching request. It may return the response. */
+    interceptOnce: (isMatch, intercept) => {
+      standIn.interceptRequest = async (request) => {
+        if (!isMatch(request)) return undefined;
+        standIn.interceptRequest = null;
+        return intercept();
+      };
+    },
     eraseData: () => account.files.clear(),
     close: standIn.close,
   };
