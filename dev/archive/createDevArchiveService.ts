@@ -1,0 +1,32 @@
+import { devOptions } from '@/dev/devOptions';
+import { archiveService } from '@/platform/archive/archiveService';
+import type { ArchiveService, ArchiveWriter } from '@/services/archive/archiveService';
+import { delay } from 'es-toolkit';
+import { Platform } from 'react-native';
+
+const SLOW_FILE_DELAY_MS = 100;
+
+function addFileDelay(writer: ArchiveWriter): ArchiveWriter {
+  return {
+    ...writer,
+    addFile: async (path, sourceUri) => {
+      if (devOptions.getState().disk === 'slow') await delay(SLOW_FILE_DELAY_MS);
+      await writer.addFile(path, sourceUri);
+    },
+  };
+}
+
+/** Returns the ArchiveService with the `disk` dev option applied. */
+export async function createDevArchiveService(): Promise<ArchiveService> {
+  // zip.js uses browser globals as it loads, so a phone must not evaluate it.
+  const service =
+    Platform.OS === 'web'
+      ? (await import('./browserArchiveService')).browserArchiveService
+      : archiveService;
+  return {
+    ...service,
+    getFreeByteCount: async () =>
+      devOptions.getState().disk === 'full' ? 0 : service.getFreeByteCount(),
+    createWriter: async () => addFileDelay(await service.createWriter()),
+  };
+}
