@@ -49,10 +49,16 @@ export function ArchiveCard({ file, contents }: ArchiveCardProps): ReactNode {
         icon="albums-outline"
         title={t('common.projectCount', { count: projectNames.length })}
         subtitle={
-          unnamedCount > 0 ? t('archive.contents.moreProjects', { names, count: unnamedCount }) : names
+          unnamedCount > 0
+            ? t('archive.contents.moreProjects', { names, count: unnamedCount })
+            : names
         }
       />
-      <ListRow icon="reader-outline" title={totals.join(' · ')} subtitle={otherTotals.join(' · ')} />
+      <ListRow
+        icon="reader-outline"
+        title={totals.join(' · ')}
+        subtitle={otherTotals.join(' · ')}
+      />
     </RowGroup>
   );
 }

@@ -16,7 +16,13 @@ interface ArchiveStepProps extends PropsWithChildren {
 }
 
 /** One state of the export or restore sheet. */
-export function ArchiveStep({ icon, title, message, buttons, children }: ArchiveStepProps): ReactNode {
+export function ArchiveStep({
+  icon,
+  title,
+  message,
+  buttons,
+  children,
+}: ArchiveStepProps): ReactNode {
   // A step replaces the previous one inside an open sheet, which a screen reader does not notice.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);

@@ -50,7 +50,9 @@ export function ExportReadyStep({ archive, isSharing, onShare }: ExportReadyStep
           icon="alert-circle-outline"
           tone="danger"
           title={t('archive.export.notRestorable')}
-          message={t('archive.export.notRestorableHint', { size: formatByteCount(MAX_JOURNAL_BYTES) })}
+          message={t('archive.export.notRestorableHint', {
+            size: formatByteCount(MAX_JOURNAL_BYTES),
+          })}
         />
       )}
       <ArchiveCard file={file} contents={contents} />

@@ -15,7 +15,9 @@ export function ExportRow(): ReactNode {
 
   function renderStep(): ReactNode {
     if (task.isRunning) {
-      return <ProgressStep icon="archive-outline" title={t('archive.export.running')} task={task} />;
+      return (
+        <ProgressStep icon="archive-outline" title={t('archive.export.running')} task={task} />
+      );
     }
     if (task.error) {
       return (

@@ -18,7 +18,12 @@ interface FailureStepProps {
   onRetry: () => void;
 }
 
-export function FailureStep({ error, operation, retryLabel, onRetry }: FailureStepProps): ReactNode {
+export function FailureStep({
+  error,
+  operation,
+  retryLabel,
+  onRetry,
+}: FailureStepProps): ReactNode {
   const { t } = useTranslation();
   const { requestClose } = useSheetControls();
   return (

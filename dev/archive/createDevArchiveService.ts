@@ -1,8 +1,11 @@
-import { devOptions } from '@/dev/devOptions';
 import { archiveService } from '@/platform/archive/archiveService';
 import type { ArchiveService, ArchiveWriter } from '@/services/archive/archiveService';
 import { delay } from 'es-toolkit';
 import { Platform } from 'react-native';
+
+import { devOptions } from '@/dev/devOptions';
+
+import { browserArchiveService } from './browserArchiveService';
 
 const SLOW_FILE_DELAY_MS = 100;
 
@@ -17,12 +20,8 @@ function addFileDelay(writer: ArchiveWriter): ArchiveWriter {
 }
 
 /** Returns the ArchiveService with the `disk` dev option applied. */
-export async function createDevArchiveService(): Promise<ArchiveService> {
-  // zip.js uses browser globals as it loads, so a phone must not evaluate it.
-  const service =
-    Platform.OS === 'web'
-      ? (await import('./browserArchiveService')).browserArchiveService
-      : archiveService;
+export function createDevArchiveService(): ArchiveService {
+  const service = Platform.OS === 'web' ? browserArchiveService : archiveService;
   return {
     ...service,
     getFreeByteCount: async () =>

@@ -13,7 +13,7 @@ import {
   TextWriter,
   ZipReader,
   ZipWriter,
-} from '@zip.js/zip.js/index-native.cjs';
+} from '@zip.js/zip.js';
 import { once } from 'es-toolkit';
 
 configure({ useWebWorkers: false });
@@ -57,7 +57,9 @@ function createWriter(store: FileStore): ArchiveWriter {
 
 async function openReader(store: FileStore, file: ArchiveFile): Promise<ArchiveReader> {
   const blob = await store.openBlob(file.uri);
-  const getEntries = once(() => new ZipReader(new BlobReader(blob)).getEntries());
+  // Like the native library, it lists an unsafe path and leaves the refusal to the app.
+  const zipReader = new ZipReader(new BlobReader(blob), { filenameValidation: 'tolerant' });
+  const getEntries = once(() => zipReader.getEntries());
   const urisByName = new Map<string, string>();
 
   async function findFiles(isMatch: (path: string) => boolean): Promise<FileEntry[]> {
@@ -81,15 +83,13 @@ async function openReader(store: FileStore, file: ArchiveFile): Promise<ArchiveR
     readText: async (path) => {
       const [entry] = await findFiles((entryPath) => entryPath === path);
       if (!entry) throw new Error(`path ${path} is not a regular file`);
-      return entry.getData(new TextWriter(), { checkSignature: true });
+      return entry.getData(new TextWriter(), { checkCrc32: true });
     },
     extractDirectory: async (path, signal) => {
       await deleteFiles();
       for (const entry of await findFiles((entryPath) => entryPath.startsWith(`${path}/`))) {
         signal.throwIfAborted();
-        const uri = await store.createFile((stream) =>
-          entry.getData(stream, { checkSignature: true }),
-        );
+        const uri = await store.createFile((stream) => entry.getData(stream, { checkCrc32: true }));
         urisByName.set(getFileName(entry.filename), uri);
       }
       return urisByName;

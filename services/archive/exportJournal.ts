@@ -5,11 +5,7 @@ import {
   describeContents,
   listReferencedPhotoIds,
 } from '@/models/archive/archiveContents';
-import {
-  getPhotoPath,
-  JOURNAL_FILE_NAME,
-  MAX_JOURNAL_BYTES,
-} from '@/models/archive/archiveLayout';
+import { getPhotoPath, JOURNAL_FILE_NAME, MAX_JOURNAL_BYTES } from '@/models/archive/archiveLayout';
 import { serializeJournal } from '@/models/archive/journalFile';
 import type { Formatter } from '@/models/formatter';
 

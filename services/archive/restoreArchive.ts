@@ -73,7 +73,8 @@ export async function restoreArchive(
   { reader, snapshot, journalByteCount, photos }: OpenedArchive,
   control: TaskControl,
 ): Promise<RestoreResult> {
-  const isStored = (photoId: string): boolean => photoStorage.findPhotoUri(photoId, 'full') !== null;
+  const isStored = (photoId: string): boolean =>
+    photoStorage.findPhotoUri(photoId, 'full') !== null;
   const absentIds = new Set(listReferencedPhotoIds(snapshot).filter((id) => !isStored(id)));
   const newPhotos = photos.filter(({ photoId }) => absentIds.has(photoId));
   const directories = Object.entries(groupBy(newPhotos, ({ directoryPath }) => directoryPath));
@@ -94,7 +95,11 @@ export async function restoreArchive(
       };
     });
   } catch (error) {
-    for (const { photoId } of newPhotos) await photoStorage.deletePhoto(photoId);
+    // A sync may have added one of these photos to the journal meanwhile.
+    const photoIds = await database.runQuery((session) =>
+      selectUnreferencedPhotoIds(session, [...absentIds]),
+    );
+    for (const photoId of photoIds) await photoStorage.deletePhoto(photoId);
     throw error;
   }
 }

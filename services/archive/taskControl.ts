@@ -24,7 +24,11 @@ export async function processItems<Item>(
 ): Promise<void> {
   for (const [index, item] of items.entries()) {
     assertNotCancelled(control);
-    const itemControl = createStepControl(control, index / items.length, (index + 1) / items.length);
+    const itemControl = createStepControl(
+      control,
+      index / items.length,
+      (index + 1) / items.length,
+    );
     await processItem(item, itemControl);
     itemControl.reportProgress(1);
   }

@@ -36,7 +36,9 @@ function renderStory(
 export function renderStories(stories: StoryOverview[], formatter: Formatter): Markup | null {
   if (stories.length === 0) return null;
   const projectSpan = getStorySpan(stories.flatMap(({ entryDates }) => entryDates).sort());
-  const rows = sortStoriesByStart(stories).map((story) => renderStory(story, projectSpan, formatter));
+  const rows = sortStoriesByStart(stories).map((story) =>
+    renderStory(story, projectSpan, formatter),
+  );
   return markup`
     <h2 class="label">${i18n.t('common.tabs.stories')}</h2>
     <div class="card">${rows}</div>`;

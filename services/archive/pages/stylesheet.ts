@@ -105,9 +105,12 @@ pre code { padding: 0; background: none; color: inherit; }
   h2, h3, h4, h5, article header { break-after: avoid; }
   article, .story, .statistics, .project, .photos > * { break-inside: avoid; }
   .card { -webkit-box-decoration-break: clone; box-decoration-break: clone; }
+  .story { grid-template-columns: 1fr 1fr 22mm; padding: 8px 16px; }
+  .story b { grid-area: 1 / 3; white-space: nowrap; justify-self: end; }
+  .track { grid-area: 1 / 2; }
   .photos { display: flex; flex-wrap: wrap; }
   .photos img { max-height: 38mm; }
-  .photos > :only-child img { max-height: 64mm; }
+  .photos > :only-child img { max-height: 56mm; }
   .note a::after { content: ' (' attr(href) ')'; font-size: 11px; }
 }
 `;
