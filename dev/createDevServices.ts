@@ -8,6 +8,7 @@ import { createSyncEngine } from '@/services/sync/createSyncEngine';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Appearance, Platform } from 'react-native';
 
+import { createDevArchiveService } from './archive/createDevArchiveService';
 import { browserAppearance } from './browser/browserAppearance';
 import { browserAssetReader } from './browser/browserAssetReader';
 import { createDevDeviceStatus } from './createDevDeviceStatus';
@@ -42,6 +43,7 @@ export function createDevServices(
     nativeAppearance: isBrowser ? browserAppearance : Appearance,
     photoPicker: createDevPhotoPicker(),
     assetReader: isBrowser ? browserAssetReader : assetReader,
+    archiveService: createDevArchiveService(),
     purchaseService: createDevPurchaseService(scenarioName, deviceStatus),
     syncEngine: createSyncEngine({ database, deviceStatus, photoStorage, syncStore }),
     summaryService: createDevSummaryService(deviceStatus),

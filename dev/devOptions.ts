@@ -7,6 +7,7 @@ export const DEV_OPTION_VALUES = {
   power: ['normal', 'low'],
   photoPermission: ['granted', 'denied'],
   database: ['working', 'failing'],
+  disk: ['working', 'slow', 'full'],
   store: ['working', 'slow', 'failing', 'pending', 'cancelled', 'lapsed'],
   summary: ['working', 'slow', 'failing', 'rateLimited', 'unconfigured'],
   cloud: [

@@ -15,8 +15,8 @@ export function useMaintenance(): void {
   useEffect(() => {
     const timer = setTimeout(() => {
       // The user did not start this and cannot act on a failure, which only keeps data for longer.
-      runMaintenance(services).catch((error: unknown) =>
-        console.warn('runMaintenance failed', error),
+      Promise.all([runMaintenance(services), services.archiveService.deleteStaleFiles()]).catch(
+        (error: unknown) => console.warn('Maintenance failed', error),
       );
     }, MAINTENANCE_DELAY_MS);
     return () => clearTimeout(timer);

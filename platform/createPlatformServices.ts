@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { createSettingsStore } from '@/services/settings/settingsStore';
 import { createSyncEngine } from '@/services/sync/createSyncEngine';
 
+import { archiveService } from './archive/archiveService';
 import { createDeviceStatus } from './createDeviceStatus';
 import { assetReader } from './editor/assetReader';
 import { openSqliteConnection } from './openSqliteConnection';
@@ -30,6 +31,7 @@ export function createPlatformServices(): Services {
     nativeAppearance: Appearance,
     photoPicker,
     assetReader,
+    archiveService,
     purchaseService,
     syncEngine: createSyncEngine({
       database,

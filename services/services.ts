@@ -1,3 +1,4 @@
+import type { ArchiveService } from './archive/archiveService';
 import type { AssetReader } from './assetReader';
 import type { Database } from './database/database';
 import type { DeviceStatus } from './deviceStatus';
@@ -18,6 +19,7 @@ export interface Services {
   nativeAppearance: NativeAppearance;
   photoPicker: PhotoPicker;
   assetReader: AssetReader;
+  archiveService: ArchiveService;
   purchaseService: PurchaseService;
   syncEngine: SyncEngine;
   /** Null in a build that names no summary server. */

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ExportRow } from '@/components/archive/ExportRow';
+import { RestoreRow } from '@/components/archive/RestoreRow';
 import { ProStatusCard } from '@/components/pro/ProStatusCard';
 import { RestorePurchasesRow } from '@/components/pro/RestorePurchasesRow';
 import { AppVersion } from '@/components/settings/AppVersion';
@@ -30,6 +32,8 @@ export default function SettingsRoute(): ReactNode {
         <Section label={t('settings.journal')}>
           <SyncRow />
           <SummaryConsentRow />
+          <ExportRow />
+          <RestoreRow />
           <ListRow
             icon="trash-outline"
             title={t('recentlyDeleted.title')}

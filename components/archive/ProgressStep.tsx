@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -21,6 +22,9 @@ interface ProgressStepProps {
 export function ProgressStep({ icon, title, task }: ProgressStepProps): ReactNode {
   const { t } = useTranslation();
   const { palette } = useTheme();
+  // Auto-lock would suspend a long task. Android may destroy the activity before the release.
+  useKeepAwake('archive', { suppressDeactivateWarnings: true });
+
   return (
     <ArchiveStep
       icon={icon}

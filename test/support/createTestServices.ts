@@ -29,6 +29,7 @@ export function createTestServices(overrides = {}) {
     nativeAppearance: { setColorScheme: () => undefined },
     photoPicker: createFakePhotoPicker(),
     assetReader: { readBase64: async () => '' },
+    archiveService: { deleteStaleFiles: async () => undefined },
     purchaseService: createFakePurchaseService(settingsStore),
     summaryService: createFakeSummaryService(deviceStatus),
     syncEngine: createSyncEngine({ database, deviceStatus, photoStorage, syncStore }),
