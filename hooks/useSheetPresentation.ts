@@ -1,8 +1,8 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type RefObject, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { type RefObject, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { create } from 'zustand';
+import { create, createStore, type StoreApi } from 'zustand';
 
 /** The number of open sheets. While it is positive, screen readers must skip the screens. */
 export const useOpenSheetCount = create<number>(() => 0);
@@ -11,12 +11,15 @@ interface SheetPresentation {
   modalRef: RefObject<BottomSheetModal | null>;
   /** Calls the latest `onClose`. Its identity is stable. */
   requestClose: () => void;
+  /** A store, because the content outlives the caller and then receives no props. */
+  isOpenStore: StoreApi<boolean>;
 }
 
-/** Presents the modal on mount. The library animates it out after the caller unmounts. */
+/** Presents the modal on mount and dismisses it on unmount. */
 export function useSheetPresentation(onClose: () => void): SheetPresentation {
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
+  const [isOpenStore] = useState(() => createStore(() => false));
 
   useLayoutEffect(() => {
     onCloseRef.current = onClose;
@@ -30,10 +33,17 @@ export function useSheetPresentation(onClose: () => void): SheetPresentation {
 
   useEffect(() => {
     void KeyboardController.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    isOpenStore.setState(true);
     useOpenSheetCount.setState((count) => count + 1);
-    return () => useOpenSheetCount.setState((count) => count - 1);
-  }, []);
+    return () => {
+      // Without this, the library keeps a sheet that unmounts before its first layout on screen.
+      modal?.dismiss();
+      isOpenStore.setState(false);
+      useOpenSheetCount.setState((count) => count - 1);
+    };
+  }, [isOpenStore]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -44,5 +54,5 @@ export function useSheetPresentation(onClose: () => void): SheetPresentation {
     return () => subscription.remove();
   }, [requestClose]);
 
-  return { modalRef, requestClose };
+  return { modalRef, requestClose, isOpenStore };
 }

@@ -16,12 +16,18 @@ interface StoryFieldsProps {
   control: Control<StoryInput>;
   label: string;
   autoFocus?: boolean;
+  hasColorPicker?: boolean;
   /** A control at the end of the name field. */
   trailing?: ReactNode;
   onSubmit: () => void;
 }
 
-export function StoryFields({ control, onSubmit, ...fieldProps }: StoryFieldsProps): ReactNode {
+export function StoryFields({
+  control,
+  hasColorPicker = true,
+  onSubmit,
+  ...fieldProps
+}: StoryFieldsProps): ReactNode {
   const { t } = useTranslation();
   const name = useController({ control, name: 'name' });
   const color = useController({ control, name: 'color' });
@@ -38,7 +44,9 @@ export function StoryFields({ control, onSubmit, ...fieldProps }: StoryFieldsPro
         onSubmitEditing={() => onSubmit()}
         {...fieldProps}
       />
-      <StoryColorPicker selectedColor={color.field.value} onChange={color.field.onChange} />
+      {hasColorPicker && (
+        <StoryColorPicker selectedColor={color.field.value} onChange={color.field.onChange} />
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { partition, union } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
@@ -17,10 +17,14 @@ import { useStories } from '@/hooks/journalQueries';
 import { playHaptic } from '@/hooks/playHaptic';
 import { useStoryForm } from '@/hooks/stories/useStoryForm';
 import { useSaveStory } from '@/hooks/stories/useStoryMutations';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { findStoryByName, type StoryInput, type StoryTag } from '@/models/story';
 
 import { StoryChoices } from './StoryChoices';
 import { StoryFields } from './StoryFields';
+
+/** With less height above the keyboard, only the title, the stories and the name field remain. */
+const MIN_FULL_LAYOUT_HEIGHT = 480;
 
 interface StoryPickerProps {
   projectId: string;
@@ -44,6 +48,10 @@ function StoryPicker({
   onClose,
 }: StoryPickerProps): ReactNode {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
+  const isCompact =
+    keyboardHeight > 0 && height - keyboardHeight < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const storiesQuery = useStories(projectId);
   const stories = storiesQuery.data ?? [];
   const form = useStoryForm(stories);
@@ -90,7 +98,7 @@ function StoryPicker({
       >
         <SheetHeader
           title={t('stories.picker.title')}
-          subtitle={stories.length > 0 ? t('stories.picker.subtitle') : undefined}
+          subtitle={stories.length > 0 && !isCompact ? t('stories.picker.subtitle') : undefined}
         />
         <SheetBody>
           <QueryContent query={storiesQuery}>
@@ -108,16 +116,19 @@ function StoryPicker({
           <StoryFields
             control={form.control}
             label={t('stories.newStory')}
+            hasColorPicker={!isCompact}
             trailing={typedName ? submitButton : null}
             onSubmit={() => {
               if (typedName) submitName();
             }}
           />
-          <Button
-            label={t('common.done')}
-            isLoading={creation.isPending}
-            onPress={() => (typedName ? submitName(onClose) : onClose())}
-          />
+          {!isCompact && (
+            <Button
+              label={t('common.done')}
+              isLoading={creation.isPending}
+              onPress={() => (typedName ? submitName(onClose) : onClose())}
+            />
+          )}
         </SheetFooter>
       </Sheet>
       <DiscardChangesSheet

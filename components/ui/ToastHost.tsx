@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, radii, shadows, sizes, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { hideToast, useToastStore } from '@/hooks/toastStore';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { applyAlpha } from '@/utils/color';
 
 import { AppText } from './AppText';
@@ -20,7 +20,7 @@ const ACTION_BAR_OFFSET = sizes.button + spacing.xl;
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {

@@ -44,3 +44,13 @@ test('a new entry is in view on return from the editor, in either order', async 
   await writeEntry(page, 'Wrapped it up');
   await expect(page.getByRole('button', { name: /^Wrapped it up/ })).toBeInViewport({ ratio: 1 });
 });
+
+test('a double tap opens one sheet, which the backdrop then closes', async ({ page }) => {
+  await openApp(page, getProjectPath(LAMP_ID), { scenario: 'free' });
+
+  await getButton(page, 'Project menu').dblclick({ delay: 40 });
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+  await page.mouse.click(195, 60);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -5,16 +5,17 @@ import {
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useCallback, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, radii, sizes, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useSheetPresentation } from '@/hooks/useSheetPresentation';
 import { applyAlpha } from '@/utils/color';
 
 import { SheetBackdrop } from './SheetBackdrop';
+import { SheetContainer } from './SheetContainer';
 import { SheetContext } from './SheetContext';
 
 const MAX_HEIGHT_RATIO = 0.85;
@@ -48,13 +49,17 @@ function PresentedSheet({
   const styles = useStyles();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const { modalRef, requestClose } = useSheetPresentation(onClose);
+  const keyboardHeight = useKeyboardHeight();
+  const { modalRef, requestClose, isOpenStore } = useSheetPresentation(onClose);
   const controls = useMemo(() => ({ requestClose }), [requestClose]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
     [requestClose],
+  );
+  const renderContainer = useCallback(
+    (props: PropsWithChildren) => <SheetContainer {...props} isOpenStore={isOpenStore} />,
+    [isOpenStore],
   );
 
   const maxHeight =
@@ -74,6 +79,7 @@ function PresentedSheet({
       activeOffsetY={DRAG_THRESHOLD}
       onDismiss={requestClose}
       backdropComponent={renderBackdrop}
+      containerComponent={renderContainer}
       style={{ marginHorizontal: Math.max(0, (window.width - sizes.sheetWidth) / 2) }}
       backgroundStyle={styles.background}
       handleStyle={styles.handle}

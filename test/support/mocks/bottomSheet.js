@@ -4,7 +4,7 @@ const { View } = require('react-native');
 
 // The library's mock renders a modal inside its screen, which is hidden while a sheet is open.
 function BottomSheetModal({ ref, children }) {
-  useImperativeHandle(ref, () => ({ present: () => undefined }));
+  useImperativeHandle(ref, () => ({ present: () => undefined, dismiss: () => undefined }));
   return (
     <Portal>
       <View>{children}</View>
