@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { type ColorToken, fixedColors } from '@/constants/palettes';
 import { radii, sizes } from '@/constants/theme';
@@ -25,13 +26,17 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   const tintColor = variant === 'onPhoto' ? fixedColors.onPhoto : undefined;
+  const isRaised = variant === 'raised';
   return (
     <AppPressable
       aria-label={label}
+      disabledOpacity={isRaised ? 1 : undefined}
       style={[styles.button, variant && styles[variant], style]}
       {...pressableProps}
     >
-      <Icon name={icon} size={22} color={color} tintColor={tintColor} />
+      <View style={isRaised && pressableProps.disabled && styles.dimmedIcon}>
+        <Icon name={icon} size={22} color={color} tintColor={tintColor} />
+      </View>
     </AppPressable>
   );
 }
@@ -51,5 +56,6 @@ const useStyles = createStyleHook(({ palette }) => ({
     borderColor: palette.border,
     backgroundColor: palette.surfaceRaised,
   },
+  dimmedIcon: { opacity: 0.3 },
   onPhoto: { backgroundColor: fixedColors.photoControl },
 }));

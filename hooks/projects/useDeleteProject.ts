@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/hooks/toastStore';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServices } from '@/hooks/useServices';
 import { deleteProject, restoreProject } from '@/services/journal/projects';
 
@@ -12,7 +13,7 @@ export function useDeleteProject(projectId: string): UseMutationResult<void, Err
   const restoration = useMutation({
     mutationFn: () => restoreProject(database, settingsStore.getSettings(), projectId),
   });
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: () => deleteProject(database, projectId),
     onSuccess: () =>
       showToast({

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { navigateBack } from '@/hooks/navigateBack';
 import { playHaptic } from '@/hooks/playHaptic';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { type ProjectInput, projectInputSchema } from '@/models/project';
 
 import { type DiscardGuard, useDiscardGuard } from './useDiscardGuard';
@@ -23,21 +22,14 @@ export function useProjectForm(
 ): ProjectForm {
   const form = useForm({ resolver: zodResolver(projectInputSchema), defaultValues });
   const discardGuard = useDiscardGuard(form.formState.isDirty);
-  const mutation = useMutation({ mutationFn: writeProject });
-  // A ref, because a second tap can arrive before the render that disables Save.
-  const isSavingRef = useRef(false);
+  const mutation = useExclusiveMutation({ mutationFn: writeProject });
 
   function saveAndClose(input: ProjectInput): void {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
     mutation.mutate(input, {
       onSuccess: () => {
         playHaptic('success');
         discardGuard.disableGuard();
         navigateBack();
-      },
-      onError: () => {
-        isSavingRef.current = false;
       },
     });
   }

@@ -1,8 +1,9 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/hooks/playHaptic';
 import { showErrorToast, showToast } from '@/hooks/toastStore';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServices } from '@/hooks/useServices';
 import type { Story } from '@/models/records';
 import type { StoryInput, StoryTag } from '@/models/story';
@@ -20,7 +21,7 @@ export function useSaveStory(
   storyId?: string,
 ): UseMutationResult<Story, Error, StoryInput> {
   const { database } = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (input) =>
       storyId ? updateStory(database, storyId, input) : createStory(database, projectId, input),
     onSuccess: () => playHaptic('success'),
@@ -30,7 +31,7 @@ export function useSaveStory(
 export function useDeleteStory(onDeleted: () => void): UseMutationResult<void, Error, string> {
   const { t } = useTranslation();
   const { database } = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (storyId) => deleteStory(database, storyId),
     onSuccess: (_result, storyId) => {
       showToast({
@@ -50,7 +51,7 @@ export function useMergeStories(
 ): UseMutationResult<void, Error, { source: StoryTag; target: StoryTag }> {
   const { t } = useTranslation();
   const { database } = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: ({ source, target }) => mergeStories(database, source.id, target.id),
     onSuccess: (_result, { target }) => {
       playHaptic('success');

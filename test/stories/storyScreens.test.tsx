@@ -4,6 +4,7 @@ import { STORY_COLORS } from '@/constants/palettes';
 import { findStory, listStories } from '@/services/journal/storyQueries';
 import { createTestServices } from '@/test/support/createTestServices';
 import { insertEntry, insertProject, insertStory } from '@/test/support/journalBuilders';
+import { emitKeyboardEvent } from '@/test/support/keyboard';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { getNewEntryPath, getProjectPath, getStoryPath, paths } from '@/utils/routes';
 
@@ -56,6 +57,21 @@ describe('the Stories tab', () => {
     await pressButton('Create story');
 
     expect(await screen.findByLabelText('Hull, Canoe, Not started')).toBeOnTheScreen();
+  });
+
+  test('ignores the second press of a double tap on Create story', async () => {
+    await renderApp(services, paths.stories);
+    await pressButton('Canoe');
+    await pressButton('New story');
+    await typeText('Name', 'Hull');
+    const button = screen.getByRole('button', { name: 'Create story' });
+    const runTransaction = jest.spyOn(services.database, 'runTransaction');
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+
+    expect(runTransaction).toHaveBeenCalledTimes(1);
   });
 
   test('offers New project when there is no project', async () => {
@@ -181,6 +197,14 @@ describe('the story picker', () => {
     await advanceTime();
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  });
+
+  test('hides the colors only while the keyboard leaves little room', () => {
+    emitKeyboardEvent('keyboardWillShow', 450);
+    expect(screen.queryByRole('radio', { name: 'Olive' })).toBeNull();
+
+    emitKeyboardEvent('keyboardWillHide');
+    expect(screen.getByRole('radio', { name: 'Olive' })).toBeOnTheScreen();
   });
 
   test('selects the existing story for a typed name', async () => {
