@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import type { EditorExit } from '@/hooks/editor/useEditorExit';
 import type { PhotoPickerControls } from '@/hooks/editor/usePhotoPicker';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
@@ -58,5 +58,11 @@ const useStyles = createStyleHook(({ palette }) => ({
   bar: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surfaceRaised },
   row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 3 },
   divider: { width: 1, height: spacing.xxl, backgroundColor: palette.border },
-  saveButton: { width: 56, backgroundColor: palette.accent },
+  // On a narrow phone it shrinks before the format buttons have to scroll.
+  saveButton: {
+    width: 56,
+    minWidth: sizes.touchTarget,
+    flexShrink: 100,
+    backgroundColor: palette.accent,
+  },
 }));

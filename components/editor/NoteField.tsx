@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
@@ -11,6 +11,9 @@ import type { NoteEditor } from '@/hooks/editor/useNoteEditor';
 import { usePageSetup } from '@/hooks/editor/usePageSetup';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { usePlatformComponents } from '@/hooks/usePlatformComponents';
+import { useOpenSheetCount } from '@/hooks/useSheetPresentation';
+
+import { KeyboardOpener } from './KeyboardOpener';
 
 export const READINESS_TIMEOUT_MS = 8000;
 
@@ -30,7 +33,13 @@ export function NoteField({ noteEditor, shouldAutoFocus, maxHeight }: NoteFieldP
   const contentHeight = useStore(channel.store, (state) => state.contentHeight);
   const [attemptCount, setAttemptCount] = useState(1);
   const [hasTimedOut, setHasTimedOut] = useState(false);
-  usePageSetup(noteEditor, shouldAutoFocus);
+  const keyboardOpenerRef = useRef<TextInput>(null);
+
+  usePageSetup(noteEditor, () => {
+    if (!shouldAutoFocus || useOpenSheetCount.getState() > 0) return;
+    keyboardOpenerRef.current?.focus();
+    bridge.focus('end');
+  });
 
   useEffect(() => {
     if (isReady) return undefined;
@@ -62,6 +71,7 @@ export function NoteField({ noteEditor, shouldAutoFocus, maxHeight }: NoteFieldP
           onTerminate={reloadPage}
         />
       </View>
+      <KeyboardOpener ref={keyboardOpenerRef} />
       {!isReady && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
           {hasTimedOut ? (

@@ -2,8 +2,15 @@ import { readFileSync } from 'node:fs';
 
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { addPhotos, addSamplePhotos, getButton, getNote, pasteHtml } from '@/e2e/support/editor';
-import { captureScreenshot, expect, openApp, setDevOptions, test } from '@/e2e/support/preview';
-import { getNewEntryPath } from '@/utils/routes';
+import {
+  captureScreenshot,
+  expect,
+  navigateTo,
+  openApp,
+  setDevOptions,
+  test,
+} from '@/e2e/support/preview';
+import { getEntryEditorPath, getNewEntryPath } from '@/utils/routes';
 
 const PATH = getNewEntryPath({
   projectId: getSampleId('Walnut Desk Lamp'),
@@ -37,6 +44,12 @@ async function writeEntry(page) {
   await addSamplePhotos(page, ['lamp-joint', 'lamp-base']);
   await expect(getButton(page, 'Photo 2 of 2')).toBeVisible();
   await expect(page.getByText('Draft saved')).toBeVisible();
+}
+
+function executeSql(page, sql) {
+  return page.evaluate(async (statement) => {
+    await globalThis.devDatabase.runQuery((session) => session.run(statement));
+  }, sql);
 }
 
 async function captureSheet(page, buttonName, screenshotName, closeButtonName = 'Close') {
@@ -90,6 +103,41 @@ test('editor states', async ({ page }) => {
   await pasteHtml(page, '<p>Sanded the arm again.</p>'.repeat(5000));
   await expect(page.getByText(/up to 100,000 characters/)).toBeVisible();
   await captureScreenshot(page, 'editor/note-too-long');
+});
+
+test('code, a full disk and an unsupported note', async ({ page }) => {
+  await openApp(page, PATH);
+  await expect(getNote(page)).toBeFocused();
+  await pasteHtml(
+    page,
+    `<p>Set <code>PWM_PIN</code> before the dimmer starts:</p>
+    <p><code>pinMode(9, OUTPUT);</code></p><p><code>analogWrite(9, level);</code></p>
+    <p>No flicker now.</p>`,
+  );
+  await captureScreenshot(page, 'editor/code-listing');
+
+  await executeSql(
+    page,
+    `create trigger simulate_full_disk before insert on drafts
+    begin select raise(abort, 'database or disk is full'); end`,
+  );
+  await page.keyboard.type(' Not even at 1%.');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreenshot(page, 'editor/autosave-failed');
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
+  await captureScreenshot(page, 'editor/blocked-exit');
+  await page.getByRole('dialog').getByRole('button').first().click();
+
+  const entryId = getSampleId('Walnut Desk Lamp', 'First light');
+  await executeSql(
+    page,
+    `update entries set body_rich = '{"type":"doc","content":[{"type":"table"}]}'
+    where id = '${entryId}'`,
+  );
+  await navigateTo(page, getEntryEditorPath(entryId));
+  await expect(getButton(page, 'Save entry')).toBeVisible();
+  await captureScreenshot(page, 'editor/unsupported-note');
 });
 
 test('editor over a scene', async ({ page }) => {

@@ -62,6 +62,13 @@ export function createThemeCss(palette: Palette, fontScale: number, placeholder:
       font-family: NoteMono, monospace; ${getSizeCss('code')}
       color: ${palette.accent}; background: ${palette.accentMuted};
       -webkit-box-decoration-break: clone; box-decoration-break: clone; }
+    [data-listing] { padding: 10px 14px; border: 1px solid ${palette.border};
+      border-radius: ${radii.input}px; background: ${palette.surface}; ${getSizeCss('code')} }
+    [data-listing] code { padding: 0; color: inherit; background: none; }
+    [data-listing] + [data-listing] { padding-top: 0; border-top: 0;
+      border-top-left-radius: 0; border-top-right-radius: 0; }
+    [data-listing]:has(+ [data-listing]) { margin-bottom: 0; padding-bottom: 0; border-bottom: 0;
+      border-bottom-left-radius: 0; border-bottom-right-radius: 0; }
     p.is-editor-empty:first-child::before { content: ${JSON.stringify(placeholder)};
       float: left; height: 0; color: ${palette.textTertiary}; pointer-events: none; }
   `;

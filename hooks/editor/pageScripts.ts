@@ -35,6 +35,24 @@ const CONVERT_PASTED_TABLES = `
     },
   });`;
 
+// CSS cannot select a paragraph by its text, and ProseMirror reverts a class that is added to one.
+// A node view owns its element, so it can mark the paragraphs that Entry View shows as a listing.
+const MARK_CODE_PARAGRAPHS = `
+  function createParagraphView(initialNode) {
+    const dom = document.createElement('p');
+    function update(node) {
+      if (node.type !== initialNode.type) return false;
+      const texts = node.children.filter((child) => child.isText);
+      const isCode = (text) => text.marks.some((mark) => mark.type.name === 'code');
+      dom.toggleAttribute('data-listing', texts.length > 0 && texts.every(isCode));
+      return true;
+    }
+    update(initialNode);
+    const ignoreMutation = ({ attributeName }) => attributeName === 'data-listing';
+    return { dom, contentDOM: dom, update, ignoreMutation };
+  }
+  note.editor.view.setProps({ nodeViews: { paragraph: createParagraphView } });`;
+
 function createScript(statements: string): string {
   return `(() => { const note = document.querySelector('.ProseMirror'); ${statements} })(); true;`;
 }
@@ -46,6 +64,7 @@ export function createSetupScript(accessibilityLabel: string): string {
     ${REPORT_HEIGHT}
     ${MARK_OVERFLOW}
     ${REVEAL_CARET_ON_RESIZE}
+    ${MARK_CODE_PARAGRAPHS}
     ${CONVERT_PASTED_TABLES}`);
 }
 

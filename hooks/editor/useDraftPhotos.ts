@@ -4,7 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { playHaptic } from '@/hooks/playHaptic';
+import { showToast } from '@/hooks/toastStore';
 import type { EntryPhoto } from '@/models/entry';
+import { MAX_PHOTOS_PER_ENTRY } from '@/models/limits';
 import type { DraftSession } from '@/services/editor/draftSession';
 
 interface DraftPhotos {
@@ -23,21 +25,33 @@ export function useDraftPhotos(session: DraftSession): DraftPhotos {
     return session.store.getState().draft.content.photos.filter(({ id }) => id !== photo.id);
   }
 
-  return {
-    photos,
-    movePhoto: (photo, targetIndex) => {
-      const reorderedPhotos = getOtherPhotos(photo);
-      const index = clamp(targetIndex, 0, reorderedPhotos.length);
-      reorderedPhotos.splice(index, 0, photo);
-      session.updateContent({ photos: reorderedPhotos });
-      playHaptic('selection');
-      AccessibilityInfo.announceForAccessibility(
-        t('editor.photos.position', { position: index + 1, total: reorderedPhotos.length }),
-      );
-    },
-    removePhoto: (photo) => {
-      session.updateContent({ photos: getOtherPhotos(photo) });
-      playHaptic('impact');
-    },
-  };
+  function movePhoto(photo: EntryPhoto, targetIndex: number): void {
+    const reorderedPhotos = getOtherPhotos(photo);
+    const index = clamp(targetIndex, 0, reorderedPhotos.length);
+    reorderedPhotos.splice(index, 0, photo);
+    session.updateContent({ photos: reorderedPhotos });
+    playHaptic('selection');
+    AccessibilityInfo.announceForAccessibility(
+      t('editor.photos.position', { position: index + 1, total: reorderedPhotos.length }),
+    );
+  }
+
+  function restorePhoto(photo: EntryPhoto, index: number): void {
+    if (getOtherPhotos(photo).length < Math.max(MAX_PHOTOS_PER_ENTRY, photos.length))
+      movePhoto(photo, index);
+    else showToast({ message: t('errors.photoLimit'), tone: 'error' });
+  }
+
+  function removePhoto(photo: EntryPhoto): void {
+    const index = photos.findIndex(({ id }) => id === photo.id);
+    session.updateContent({ photos: getOtherPhotos(photo) });
+    playHaptic('impact');
+    // A photo from the camera has no copy in the device's library.
+    showToast({
+      message: t('editor.photos.removed'),
+      action: { label: t('common.undo'), onPress: () => restorePhoto(photo, index) },
+    });
+  }
+
+  return { photos, movePhoto, removePhoto };
 }

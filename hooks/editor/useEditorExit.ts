@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/hooks/navigateBack';
 import { playHaptic } from '@/hooks/playHaptic';
-import { showErrorToast, showToast } from '@/hooks/toastStore';
+import { hideToast, showErrorToast, showToast } from '@/hooks/toastStore';
 import { useServices } from '@/hooks/useServices';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { hasUnsavedWork } from '@/models/draft';
@@ -50,6 +50,8 @@ export function useEditorExit(
   }
 
   async function endSession({ type }: ExitRequest): Promise<void> {
+    // The Undo of a removed photo has no effect once the session ends.
+    hideToast();
     if (type === 'discard') return session.discardDraft();
 
     // Blurring commits the keyboard's pending composition and stops further input.

@@ -7,14 +7,13 @@ import { useStore } from 'zustand';
 import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme/useTheme';
 import { useServices } from '@/hooks/useServices';
-import { useOpenSheetCount } from '@/hooks/useSheetPresentation';
 
 import { createThemeCss, loadFontCss } from './editorCss';
 import { createSetupScript } from './pageScripts';
 import type { NoteEditor } from './useNoteEditor';
 
 /** Injects the styles and scripts into each page, so a theme change needs no reload. */
-export function usePageSetup({ bridge, channel }: NoteEditor, shouldAutoFocus: boolean): void {
+export function usePageSetup({ bridge, channel }: NoteEditor, onReady: () => void): void {
   const { t } = useTranslation();
   const { palette } = useTheme();
   const { assetReader } = useServices();
@@ -31,7 +30,7 @@ export function usePageSetup({ bridge, channel }: NoteEditor, shouldAutoFocus: b
   const injectCss = useEffectEvent((css: string, tag: string) => bridge.injectCSS(css, tag));
   const setUpPage = useEffectEvent(() => {
     bridge.injectJS(createSetupScript(t('editor.note.label')));
-    if (shouldAutoFocus && useOpenSheetCount.getState() === 0) bridge.focus('end');
+    onReady();
   });
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { delay } from 'es-toolkit';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform, TextInput } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { READINESS_TIMEOUT_MS } from '@/components/editor/NoteField';
@@ -69,6 +70,13 @@ describe('opening a new entry', () => {
     await openNewEntry();
 
     expect(screen.getByRole('button', { name: 'Change project, Desk Lamp' })).toBeOnTheScreen();
+  });
+
+  test('opens the keyboard through a native input on Android only', async () => {
+    const focusInput = TextInput.prototype.focus.mockClear();
+    await openNewEntry();
+
+    expect(focusInput).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
   test('leads to project creation in an empty journal', async () => {
@@ -380,6 +388,16 @@ describe('photos', () => {
     await pressButton('Save entry');
 
     expect(await readEntries()).toMatchObject([{ occurredAt: takenAt }]);
+  });
+
+  test('returns a removed photo to its position on Undo', async () => {
+    const { id, photos } = await openSavedEntry({ photoCount: 3 });
+
+    await pressButton('Remove photo 2');
+    await pressButton('Undo');
+    await pressButton('Save entry');
+
+    expect((await findEntry(services.database, id)).photos).toEqual(photos);
   });
 
   test('reorders with a screen reader action', async () => {
