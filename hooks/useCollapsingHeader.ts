@@ -3,6 +3,7 @@ import {
   type DerivedValue,
   useAnimatedReaction,
   useDerivedValue,
+  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,10 +35,19 @@ export interface CollapsingHeader {
 
 /** Follows the screen's scroll offset on the UI thread. It stays collapsed unless `canExpand`. */
 export function useCollapsingHeader(canExpand: boolean): CollapsingHeader {
-  const scrollOffset = useScrollOffset();
+  const screenOffset = useScrollOffset();
   const collapsedHeight = useSafeAreaInsets().top + BAR_HEIGHT;
   const [expandedHeight, setExpandedHeight] = useState(ESTIMATED_EXPANDED_HEIGHT);
   const [isCollapsed, setIsCollapsed] = useState(!canExpand);
+
+  // Holds its last value while the header collapses for another tab, which has its own offset.
+  const scrollOffset = useSharedValue(0);
+  useAnimatedReaction(
+    () => (canExpand ? screenOffset.get() : null),
+    (offset) => {
+      if (offset !== null) scrollOffset.set(offset);
+    },
+  );
 
   const expansionRatio = useDerivedValue(() =>
     withTiming(canExpand ? 1 : 0, { duration: durations.medium }),

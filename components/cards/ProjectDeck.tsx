@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +13,12 @@ import { playHaptic } from '@/hooks/playHaptic';
 import { useDeckPage } from '@/hooks/useDeckPage';
 import { useNewEntryEffect } from '@/hooks/useNewEntryEffect';
 import { usePaneWidth } from '@/hooks/usePaneWidth';
+import { useServices } from '@/hooks/useServices';
 import { getEntryLabel } from '@/locales/getEntryLabel';
 import { findDateAtIndex, getDeckIndex } from '@/models/deck';
+import type { EntryListItem } from '@/models/entry';
 import type { ActivityDay } from '@/models/project';
+import { readDeckIndex } from '@/services/journal/deckQueries';
 
 import { Deck } from './Deck';
 import { DeckPager } from './DeckPager';
@@ -33,6 +37,7 @@ interface ProjectDeckProps {
 /** A project's entries as cards, newest first, with the controls that move through them. */
 export function ProjectDeck({ projectId, days, onPressEntry }: ProjectDeckProps): ReactNode {
   const { t } = useTranslation();
+  const { database } = useServices();
   const insets = useSafeAreaInsets();
   const isNarrow = usePaneWidth() < MIN_REGULAR_WIDTH;
   const [requestedIndex, setRequestedIndex] = useState(0);
@@ -43,7 +48,11 @@ export function ProjectDeck({ projectId, days, onPressEntry }: ProjectDeckProps)
   const actionBarHeight = Math.max(insets.bottom, spacing.lg) + sizes.button;
 
   const selectDate = (localDate: string): void => setRequestedIndex(getDeckIndex(days, localDate));
-  useNewEntryEffect({ projectId }, (entry) => selectDate(entry.localDate));
+  const { mutate: selectEntry } = useMutation({
+    mutationFn: (entry: EntryListItem) => readDeckIndex(database, entry),
+    onSuccess: (entryIndex) => setRequestedIndex(entryIndex),
+  });
+  useNewEntryEffect({ projectId }, selectEntry);
 
   function selectCard(nextIndex: number): void {
     playHaptic('impact');

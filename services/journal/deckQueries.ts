@@ -1,10 +1,11 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, count, desc, eq } from 'drizzle-orm';
 
 import type { DeckPage } from '@/models/deck';
+import type { EntryListItem } from '@/models/entry';
 import type { Database } from '@/services/database/database';
-import { entries } from '@/services/database/schema/records';
+import { entries, projects } from '@/services/database/schema/records';
 
-import { selectEntries } from './entryQueries';
+import { buildEntryConditions, selectEntries } from './entryQueries';
 
 interface DeckPageQuery {
   projectId: string;
@@ -28,4 +29,17 @@ export function readDeckPage(
     const entryIds = rows.map(({ id }) => id);
     return { startIndex, entries: await selectEntries(session, { entryIds, limit }) };
   });
+}
+
+/** Returns the deck index of `entry`: the number of newer entries in its project. */
+export async function readDeckIndex(database: Database, entry: EntryListItem): Promise<number> {
+  const { projectId } = entry;
+  const [row] = await database.runQuery((session) =>
+    session
+      .select({ newerCount: count() })
+      .from(entries)
+      .innerJoin(projects, eq(projects.id, entries.projectId))
+      .where(and(...buildEntryConditions({ projectId, order: 'oldestFirst', after: entry }))),
+  );
+  return row?.newerCount ?? 0;
 }

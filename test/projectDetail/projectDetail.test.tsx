@@ -179,6 +179,28 @@ describe('Cards', () => {
 
     expect(await screen.findByRole('button', { name: /^Bought the board/ })).toBeOnTheScreen();
   });
+
+  test('shows a new entry that is not the newest of its date', async () => {
+    const { occurredAt, utcOffsetMinutes, localDate } = entries.older;
+    const time = { occurredAt: occurredAt - 1, utcOffsetMinutes, localDate };
+
+    await addEntryFromAnotherScreen({ text: 'Bought the board', time });
+
+    expect(await screen.findByRole('button', { name: /^Bought the board/ })).toBeOnTheScreen();
+  });
+});
+
+test('a double tap on an entry opens one screen', async () => {
+  await addEntry({ text: 'Cut the base' });
+  await renderProject();
+  const card = await screen.findByRole('button', { name: /^Cut the base/ });
+
+  fireEvent.press(card);
+  fireEvent.press(card);
+  await advanceTime();
+  act(() => router.back());
+
+  expect(screen).toHavePathname(getProjectPath(projectId));
 });
 
 describe('on a tablet', () => {
