@@ -1,9 +1,16 @@
-import { dropRightWhile } from 'es-toolkit';
+import { dropRightWhile, sumBy } from 'es-toolkit';
+
+import { groupByTotalLength } from '@/utils/groupByTotalLength';
 
 import { getBlockText, getDisplayDocument, type Note } from './note';
 import type { BlockNode, InlineNode, ListNode, TextBlockNode } from './richText';
-import { splitInlineContent } from './splitInlineContent';
+import { getNodeLength, splitInlineContent } from './splitInlineContent';
 import { getWritingDirection, type WritingDirection } from './writingDirection';
+
+/** In characters. */
+const MAX_LEADING_LENGTH = 6000;
+/** A shorter row counts as this many characters, which limits the number of leading rows. */
+const MIN_ROW_LENGTH = 100;
 
 export type NoteRowKind = 'title' | 'heading' | 'subheading' | 'paragraph' | 'code';
 
@@ -74,4 +81,12 @@ function flattenBlocks(blocks: readonly BlockNode[], listDepth: number): NoteRow
 export function getNoteRows(note: Note): NoteRow[] {
   const rows = flattenBlocks(getDisplayDocument(note).content, 0);
   return dropRightWhile(rows, (row) => row.content.length === 0);
+}
+
+/** Returns the first rows, as many as are cheap to mount at once. That is all of an ordinary note. */
+export function getLeadingRows(rows: readonly NoteRow[]): NoteRow[] {
+  const [leadingRows = []] = groupByTotalLength(rows, MAX_LEADING_LENGTH, (row) =>
+    Math.max(MIN_ROW_LENGTH, sumBy(row.content, getNodeLength)),
+  );
+  return leadingRows;
 }

@@ -1,3 +1,4 @@
+import { groupByTotalLength } from '@/utils/groupByTotalLength';
 import { truncateGraphemes } from '@/utils/text';
 
 import type { InlineNode } from './richText';
@@ -5,6 +6,10 @@ import type { InlineNode } from './richText';
 const MAX_PART_LENGTH = 3000;
 /** A hard break adds as much height as one line of this many characters. */
 const HARD_BREAK_LENGTH = 30;
+
+export function getNodeLength(node: InlineNode): number {
+  return node.type === 'text' ? node.text.length : HARD_BREAK_LENGTH;
+}
 
 function splitText(text: string): string[] {
   const prefix = truncateGraphemes(text, MAX_PART_LENGTH);
@@ -21,19 +26,5 @@ export function splitInlineContent(content: readonly InlineNode[]): InlineNode[]
   const nodes = content.flatMap((node): InlineNode[] =>
     node.type === 'text' ? splitText(node.text).map((text) => ({ ...node, text })) : [node],
   );
-
-  const parts: InlineNode[][] = [];
-  let part: InlineNode[] = [];
-  let partLength = 0;
-  for (const node of nodes) {
-    const nodeLength = node.type === 'text' ? node.text.length : HARD_BREAK_LENGTH;
-    if (part.length > 0 && partLength + nodeLength > MAX_PART_LENGTH) {
-      parts.push(part);
-      part = [];
-      partLength = 0;
-    }
-    part.push(node);
-    partLength += nodeLength;
-  }
-  return [...parts, part];
+  return groupByTotalLength(nodes, MAX_PART_LENGTH, getNodeLength);
 }

@@ -6,24 +6,13 @@ import { NoteRowView } from '@/components/note/NoteRowView';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { spacing } from '@/constants/theme';
 import type { EntryDetail } from '@/models/entry';
-import { getNoteRows, type NoteRow } from '@/models/noteRows';
+import { getLeadingRows, getNoteRows } from '@/models/noteRows';
 
 import { DraftNotice } from './DraftNotice';
 import { EntryGallery } from './EntryGallery';
 import { EntrySidebar, SIDEBAR_WIDTH } from './EntrySidebar';
 import { EntryTags } from './EntryTags';
 import { NoteSurface } from './NoteSurface';
-
-/** The rows that share the list header with a sidebar. They are enough to outgrow it. */
-const HEADER_ROW_COUNT = 30;
-
-function NoteLine({ row }: { row: NoteRow }): ReactNode {
-  return (
-    <NoteSurface>
-      <NoteRowView row={row} />
-    </NoteSurface>
-  );
-}
 
 interface EntryContentProps {
   entry: EntryDetail;
@@ -32,7 +21,7 @@ interface EntryContentProps {
   contentContainerStyle?: ViewStyle;
 }
 
-/** The scrolling part of an entry. Only the paragraphs near the viewport are mounted. */
+/** The scrolling part of an entry. The later paragraphs of a long note are virtualized. */
 export function EntryContent({
   entry,
   hasSidebar = false,
@@ -40,7 +29,8 @@ export function EntryContent({
 }: EntryContentProps): ReactNode {
   const { bodyRich, bodyPlain } = entry;
   const rows = useMemo(() => getNoteRows({ bodyRich, bodyPlain }), [bodyRich, bodyPlain]);
-  const headerRows = hasSidebar ? rows.slice(0, HEADER_ROW_COUNT) : [];
+  // These stay out of the list, whose cells can be a pixel apart, which shows on a translucent card.
+  const headerRows = getLeadingRows(rows);
   const listRows = rows.slice(headerRows.length);
   const columnStyle = hasSidebar && styles.besideSidebar;
   const bottomEdge = <NoteSurface edge="bottom" />;
@@ -51,7 +41,9 @@ export function EntryContent({
       data={listRows}
       renderItem={({ item }) => (
         <View style={columnStyle}>
-          <NoteLine row={item} />
+          <NoteSurface>
+            <NoteRowView row={item} />
+          </NoteSurface>
         </View>
       )}
       getItemType={(row) => row.kind}
@@ -69,10 +61,10 @@ export function EntryContent({
             <View style={styles.noteColumn}>
               <NoteSurface edge="top">
                 <EntryTags entry={entry} />
+                {headerRows.map((row, index) => (
+                  <NoteRowView key={index} row={row} />
+                ))}
               </NoteSurface>
-              {headerRows.map((row, index) => (
-                <NoteLine key={index} row={row} />
-              ))}
               {listRows.length === 0 && bottomEdge}
             </View>
             {hasSidebar && <EntrySidebar entry={entry} />}

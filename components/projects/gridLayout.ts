@@ -5,7 +5,7 @@ import { MAX_FONT_SCALE, spacing } from '@/constants/theme';
 export const GRID_GAP = spacing.md;
 
 /** The narrowest card that fits its three statistics on one line, at the default text size. */
-const MIN_CARD_WIDTH = 164;
+const MIN_CARD_WIDTH = 156;
 const MIN_TABLET_CARD_WIDTH = 220;
 const MAX_PHONE_COLUMN_COUNT = 2;
 

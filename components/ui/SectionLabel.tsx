@@ -25,14 +25,14 @@ export function SectionLabel({
   const Backing = use(SheetContext) ? View : LabelBacking;
   return (
     <View style={[styles.row, style]}>
-      <Backing style={styles.item}>
+      <Backing style={styles.label}>
         <AppText role="heading" variant="label" color="accent">
           {label}
         </AppText>
       </Backing>
       {detail ? (
-        <Backing style={styles.item}>
-          <AppText variant="caption" color={detailColor}>
+        <Backing style={styles.detail}>
+          <AppText variant="caption" color={detailColor} align="right">
             {detail}
           </AppText>
         </Backing>
@@ -44,12 +44,12 @@ export function SectionLabel({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.xs,
     marginBottom: spacing.sm,
   },
-  item: { flexShrink: 1 },
+  label: { flexShrink: 1 },
+  detail: { maxWidth: '55%' },
 });

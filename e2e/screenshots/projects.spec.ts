@@ -44,6 +44,9 @@ test('project grid and editor', async ({ page }) => {
   await openApp(page, '/', { scenario: 'sample' });
   await expect(page.getByText('Cedar Canoe')).toBeVisible();
   await captureVariants(page, 'projects/grid');
+  await page.setViewportSize({ width: 360, height: 800 });
+  await captureScreenshot(page, 'projects/grid-narrow');
+  await page.setViewportSize({ width: 390, height: 844 });
 
   await navigateTo(page, EDITOR_PATH);
   await clickButton(page, 'Change cover');

@@ -1,5 +1,5 @@
 import { findOpenableUrl } from '@/models/noteLink';
-import { getNoteRows } from '@/models/noteRows';
+import { getLeadingRows, getNoteRows } from '@/models/noteRows';
 import { buildNote } from '@/test/support/journalBuilders';
 
 import { buildLink, buildList, buildParagraph, buildRichNote, buildText } from './noteBuilders';
@@ -82,4 +82,18 @@ test.each([
   [null, null],
 ])('findOpenableUrl maps %s to %s', (href, expectedUrl) => {
   expect(findOpenableUrl(buildLink('Link', href).marks)).toBe(expectedUrl);
+});
+
+describe('getLeadingRows', () => {
+  test('returns every row of an ordinary note', () => {
+    const rows = getNoteRows(buildNote('Sanded the base\n'.repeat(50)));
+
+    expect(getLeadingRows(rows)).toEqual(rows);
+  });
+
+  test('returns only the first few of many long paragraphs', () => {
+    const rows = getNoteRows(buildNote(`${'Sanded. '.repeat(250)}\n`.repeat(10)));
+
+    expect(getLeadingRows(rows)).toHaveLength(3);
+  });
 });

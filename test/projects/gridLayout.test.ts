@@ -2,6 +2,7 @@ import { calculateColumnCount } from '@/components/projects/gridLayout';
 
 test.each([
   { gridWidth: 288, fontScale: 1, expectedCount: 1 },
+  { gridWidth: 328, fontScale: 1, expectedCount: 2 },
   { gridWidth: 343, fontScale: 1, expectedCount: 2 },
   { gridWidth: 358, fontScale: 1.3, expectedCount: 1 },
   { gridWidth: 288, fontScale: 3, expectedCount: 1 },
