@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,9 +16,10 @@ import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import type { EntryDetail } from '@/models/entry';
 import type { Obstacle } from '@/models/records';
 import { applyAlpha } from '@/utils/color';
+import { getProjectPath } from '@/utils/routes';
 
+import { ObstacleDetailSheet } from './ObstacleDetailSheet';
 import { ObstacleIcon } from './ObstacleIcon';
-import { ObstacleSheets } from './ObstacleSheets';
 
 interface EntryObstaclesProps {
   entry: EntryDetail;
@@ -61,12 +63,26 @@ function ObstacleRow({ obstacle, onPress }: ObstacleButtonProps): ReactNode {
   );
 }
 
-/** The obstacles that are linked to an entry. Each opens its detail sheet. */
+/**
+ * The obstacles that are linked to an entry. Each opens its detail sheet but no editor: rotating a
+ * tablet unmounts this component, which would discard the editor's input.
+ */
 export function EntryObstacles({ entry, variant }: EntryObstaclesProps): ReactNode {
   const { t } = useTranslation();
   const query = useObstacles({ projectId: entry.projectId, entryId: entry.id });
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const ObstacleButton = variant === 'chip' ? ObstacleChip : ObstacleRow;
+  const selectedObstacle = query.data?.find(({ id }) => id === selectedId);
+
+  function openObstaclesTab(): void {
+    setSelectedId(null);
+    router.navigate(getProjectPath(entry.projectId, 'obstacles'));
+  }
+
+  function openLinkedEntry(entryId: string): void {
+    setSelectedId(null);
+    if (entryId !== entry.id) openEntry(entryId);
+  }
 
   return (
     <>
@@ -84,13 +100,14 @@ export function EntryObstacles({ entry, variant }: EntryObstaclesProps): ReactNo
           onPress={() => void query.refetch()}
         />
       )}
-      <ObstacleSheets
-        obstacle={query.data?.find(({ id }) => id === selectedId)}
-        onPressEntry={(entryId) => {
-          if (entryId !== entry.id) openEntry(entryId);
-        }}
-        onClose={() => setSelectedId(null)}
-      />
+      {selectedObstacle && (
+        <ObstacleDetailSheet
+          obstacle={selectedObstacle}
+          secondaryAction={{ label: t('obstacles.showAll'), onPress: openObstaclesTab }}
+          onPressEntry={openLinkedEntry}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
     </>
   );
 }

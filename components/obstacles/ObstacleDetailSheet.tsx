@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EntryRow } from '@/components/ui/EntryRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -24,14 +24,15 @@ import { ResolutionButton } from './ResolutionButton';
 
 interface ObstacleDetailSheetProps {
   obstacle: ObstacleOverview;
-  onEdit: () => void;
+  /** The button beside Resolve or Reopen. Without Pro, neither is shown. */
+  secondaryAction: Pick<ButtonProps, 'icon' | 'label' | 'aria-label' | 'onPress'>;
   onPressEntry: (entryId: string) => void;
   onClose: () => void;
 }
 
 export function ObstacleDetailSheet({
   obstacle,
-  onEdit,
+  secondaryAction,
   onPressEntry,
   onClose,
 }: ObstacleDetailSheetProps): ReactNode {
@@ -67,7 +68,7 @@ export function ObstacleDetailSheet({
             {title}
           </AppText>
           <AppText variant="caption" color="textTertiary">
-            {dates.join(' · ')}
+            {dates.join('\n')}
           </AppText>
         </View>
         {detail ? (
@@ -97,14 +98,7 @@ export function ObstacleDetailSheet({
       {!isLocked && (
         <SheetFooter>
           <View style={styles.actions}>
-            <Button
-              variant="secondary"
-              icon="create-outline"
-              label={t('common.edit')}
-              aria-label={t('obstacles.editor.editTitle')}
-              onPress={onEdit}
-              style={styles.flexible}
-            />
+            <Button variant="secondary" {...secondaryAction} style={styles.flexible} />
             <ResolutionButton obstacle={obstacle} onToggled={onClose} style={styles.flexible} />
           </View>
         </SheetFooter>

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ObstacleOverview } from '@/models/obstacle';
 
@@ -18,6 +19,7 @@ export function ObstacleSheets({
   onPressEntry,
   onClose,
 }: ObstacleSheetsProps): ReactNode {
+  const { t } = useTranslation();
   // A snapshot, so that the editor keeps its input when a sync changes or deletes the obstacle.
   const [editedObstacle, setEditedObstacle] = useState<ObstacleOverview | null>(null);
 
@@ -34,9 +36,14 @@ export function ObstacleSheets({
   return (
     <ObstacleDetailSheet
       obstacle={obstacle}
-      onEdit={() => {
-        onClose();
-        setEditedObstacle(obstacle);
+      secondaryAction={{
+        icon: 'create-outline',
+        label: t('common.edit'),
+        'aria-label': t('obstacles.editor.editTitle'),
+        onPress: () => {
+          onClose();
+          setEditedObstacle(obstacle);
+        },
       }}
       onPressEntry={(entryId) => {
         onClose();

@@ -8,12 +8,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { spacing, sizes } from '@/constants/theme';
 import { useDurationFormatter } from '@/hooks/obstacles/useDurationFormatter';
+import { usePaneWidth } from '@/hooks/usePaneWidth';
 import type { ObstacleOverview } from '@/models/obstacle';
 
 import { ObstacleIcon } from './ObstacleIcon';
 import { ResolutionButton } from './ResolutionButton';
 
-const MAX_THUMBNAIL_COUNT = 2;
+const MIN_WIDTH_FOR_TWO_THUMBNAILS = 360;
 
 interface OpenObstacleCardProps {
   obstacle: ObstacleOverview;
@@ -25,6 +26,7 @@ export function OpenObstacleCard({ obstacle, onPress }: OpenObstacleCardProps): 
   const { title, detail, linkedEntries } = obstacle;
   const { t } = useTranslation();
   const formatDuration = useDurationFormatter();
+  const thumbnailCount = usePaneWidth() >= MIN_WIDTH_FOR_TWO_THUMBNAILS ? 2 : 1;
 
   return (
     <Card style={styles.card}>
@@ -45,7 +47,7 @@ export function OpenObstacleCard({ obstacle, onPress }: OpenObstacleCardProps): 
       </AppPressable>
       <View style={styles.footer}>
         <AppPressable onPress={onPress} style={styles.links}>
-          {linkedEntries.slice(0, MAX_THUMBNAIL_COUNT).map(({ id, firstPhotoId }) => (
+          {linkedEntries.slice(0, thumbnailCount).map(({ id, firstPhotoId }) => (
             <Thumbnail key={id} photoId={firstPhotoId} size={36} />
           ))}
           <View style={[styles.captions, linkedEntries.length > 0 && styles.besideThumbnails]}>

@@ -5,13 +5,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { MAX_BAR_FONT_SCALE, typography } from '@/constants/theme';
+import { usePaneWidth } from '@/hooks/usePaneWidth';
 import type { ProjectOverview } from '@/models/project';
 import { getInitial } from '@/utils/text';
+
+/** In a narrower pane the name needs the space. */
+const MIN_WIDTH_FOR_THUMBNAIL = 360;
 
 export function CollapsedTitle({ project }: { project: ProjectOverview }): ReactNode {
   const { t } = useTranslation();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
   const lineHeight = Number(typography.captionSmall.lineHeight) * fontScale;
+  const hasThumbnail = usePaneWidth() >= MIN_WIDTH_FOR_THUMBNAIL;
   const statistics = [
     t('common.entryCount', { count: project.entryCount }),
     t('common.photoCount', { count: project.photoCount }),
@@ -20,11 +25,13 @@ export function CollapsedTitle({ project }: { project: ProjectOverview }): React
 
   return (
     <View style={styles.row}>
-      <Thumbnail
-        photoId={project.displayedCoverPhotoId}
-        monogram={getInitial(project.name)}
-        size={36}
-      />
+      {hasThumbnail && (
+        <Thumbnail
+          photoId={project.displayedCoverPhotoId}
+          monogram={getInitial(project.name)}
+          size={36}
+        />
+      )}
       <View style={styles.text}>
         <AppText
           role="heading"

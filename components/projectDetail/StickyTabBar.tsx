@@ -30,7 +30,7 @@ export function StickyTabBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLocked } = useProGate({ type: 'editObstacles' });
-  const hasNoObstacles = useObstacles({ projectId }).data?.length === 0;
+  const { refetch: fetchObstacles } = useObstacles({ projectId });
   const tabs = PROJECT_TABS.map((key) => ({
     key,
     label: t(`projectDetail.tabs.${key}`),
@@ -42,14 +42,20 @@ export function StickyTabBar({
     opacity: interpolate(expansion.get(), COLLAPSED_FADE_RANGE, [0, 1], 'clamp'),
   }));
 
-  function selectTab(tab: ProjectTab): void {
-    // Existing obstacles stay readable without Pro.
-    if (tab === 'obstacles' && isLocked && hasNoObstacles) {
+  /** Existing obstacles stay readable without Pro. A failed query shows its error in the tab. */
+  async function selectLockedTab(): Promise<void> {
+    const { data: obstacles } = await fetchObstacles();
+    if (obstacles?.length === 0) {
       // Upgrade still has the focus when the action runs, so `onSelectTab` would target its route.
-      openUpgrade(() => router.navigate(getProjectPath(projectId, tab)));
+      openUpgrade(() => router.navigate(getProjectPath(projectId, 'obstacles')));
     } else {
-      onSelectTab(tab);
+      onSelectTab('obstacles');
     }
+  }
+
+  function selectTab(tab: ProjectTab): void {
+    if (tab === 'obstacles' && isLocked) void selectLockedTab();
+    else onSelectTab(tab);
   }
 
   return (

@@ -42,7 +42,15 @@ test('obstacle list and sheets', async ({ page }) => {
   await pressButton(page, /^Flicker when dimmed/);
   await captureScreenshot(page, 'obstacles/lapsed-detail');
   await pressButton(page, /^Dimmer, solved/);
+  await expect(page.getByRole('button', { name: /Resolved obstacle$/ })).toBeVisible();
   await captureScreenshot(page, 'obstacles/entry');
+  await setDevOptions(page, { store: 'working' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await pressButton(page, /Resolved obstacle$/);
+  await captureScreenshot(page, 'obstacles/entry-detail-small');
+  await pressButton(page, 'All obstacles');
+  await pressButton(page, 'Add obstacle');
+  await captureScreenshot(page, 'obstacles/editor-small');
 });
 
 test('obstacles over a scene and in the entry editor', async ({ page }) => {

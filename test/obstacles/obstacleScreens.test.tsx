@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { SheetList } from '@/components/ui/sheet/SheetList';
 import { listObstacles } from '@/services/journal/obstacleQueries';
 import { deleteObstacle, setObstacleResolution } from '@/services/journal/obstacles';
 import { createProTestServices, createTestServices } from '@/test/support/createTestServices';
@@ -131,6 +132,19 @@ describe('with Pro', () => {
     expect(await readObstacles()).toMatchObject([{ linkedEntries: [{ id }] }]);
   });
 
+  test('the entry picker loads one page at a time', async () => {
+    for (let index = 0; index < 60; index += 1) await addEntry();
+    await addObstacle();
+    await renderObstacleEditor();
+    await pressButton('Choose from all entries');
+    expect(screen.UNSAFE_getByType(SheetList).props.data).toHaveLength(50);
+
+    fireEvent(screen.UNSAFE_getByType(SheetList), 'endReached');
+    await advanceTime();
+
+    expect(screen.UNSAFE_getByType(SheetList).props.data).toHaveLength(60);
+  });
+
   test('an obstacle created in the Entry Editor is linked on Save', async () => {
     const { id } = await addEntry();
     await renderEditor(services, getEntryEditorPath(id));
@@ -162,6 +176,7 @@ describe('without Pro', () => {
     await pressButton(/^Buy Pro/);
     await pressButton('Continue');
 
+    // Hidden elements are included so that a second Project Detail in the stack fails the query.
     expect(
       screen.getByRole('tab', { name: 'Obstacles', includeHiddenElements: true }),
     ).toBeSelected();
