@@ -35,6 +35,13 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    entitlements: {
+      'com.apple.developer.icloud-container-identifiers': [`iCloud.${applicationId}`],
+      'com.apple.developer.icloud-services': ['CloudKit'],
+      'com.apple.developer.icloud-container-environment': isDevelopmentVariant
+        ? 'Development'
+        : 'Production',
+    },
   },
   android: {
     package: applicationId,
@@ -44,6 +51,13 @@ const config: ExpoConfig = {
       backgroundColor: ICON_BACKGROUND,
     },
     predictiveBackGestureEnabled: false,
+    // The template and libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   extra: { summaryServer: getSummaryServer() },
   plugins: [
@@ -64,6 +78,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    './plugins/withWidgets',
+    './plugins/withBackupRules',
   ],
 };
 

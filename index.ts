@@ -4,6 +4,7 @@ import { createElement } from 'react';
 
 import { createPlatformServices } from '@/platform/createPlatformServices';
 import { platformComponents } from '@/platform/platformComponents';
+import { registerWidgetEntryPoints } from '@/platform/widgets/registerWidgetEntryPoints';
 
 import { AppRoot } from './AppRoot';
 
@@ -13,3 +14,4 @@ const getServices = once(createPlatformServices);
 registerRootComponent(() =>
   createElement(AppRoot, { services: getServices(), components: platformComponents }),
 );
+registerWidgetEntryPoints();

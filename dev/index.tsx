@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 
+import { registerWidgetEntryPoints } from '@/platform/widgets/registerWidgetEntryPoints';
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
@@ -18,3 +19,4 @@ registerRootComponent(() => (
     <DevApp />
   </Suspense>
 ));
+registerWidgetEntryPoints();

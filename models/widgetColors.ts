@@ -1,0 +1,44 @@
+import { colord } from 'colord';
+import { mapValues } from 'es-toolkit';
+
+import { fixedColors, palettes } from '@/constants/palettes';
+
+import { type ColorScheme, getPaletteId, type ThemeId } from './theme';
+
+const STILL_SCRIM = 'rgba(0,0,0,0.2)';
+
+/** `#RRGGBB` or `#RRGGBBAA`, the notation that both widget libraries parse. */
+type HexColor = `#${string}`;
+
+export type WidgetColors = Record<
+  | 'gradientStart'
+  | 'gradientEnd'
+  | 'stillScrim'
+  | 'textPrimary'
+  | 'textSecondary'
+  | 'accent'
+  | 'accentMuted'
+  | 'onAccent'
+  | 'tick',
+  HexColor
+>;
+
+export function toHexColor(color: string): HexColor {
+  return colord(color).toHex() as HexColor;
+}
+
+export function getWidgetColors(themeId: ThemeId, systemColorScheme: ColorScheme): WidgetColors {
+  const palette = palettes[getPaletteId(themeId, systemColorScheme)];
+  const colors = {
+    gradientStart: palette.widgetGradient[0],
+    gradientEnd: palette.widgetGradient[1],
+    stillScrim: STILL_SCRIM,
+    textPrimary: palette.textPrimary,
+    textSecondary: palette.textSecondary,
+    accent: palette.accent,
+    accentMuted: palette.accentMuted,
+    onAccent: palette.onAccent,
+    tick: fixedColors.onPhoto,
+  };
+  return mapValues(colors, toHexColor);
+}
