@@ -15,6 +15,7 @@ import { createDevDeviceStatus } from './createDevDeviceStatus';
 import { createDevPhotoPicker } from './createDevPhotoPicker';
 import { createDevPurchaseService } from './createDevPurchaseService';
 import { createDevSummaryService } from './createDevSummaryService';
+import { createDevWidgetService } from './createDevWidgetService';
 import { openDevConnection } from './openDevConnection';
 import type { ScenarioName } from './scenarios';
 import { createDevSyncStore } from './sync/createDevSyncStore';
@@ -43,6 +44,7 @@ export function createDevServices(
     nativeAppearance: isBrowser ? browserAppearance : Appearance,
     photoPicker: createDevPhotoPicker(),
     assetReader: isBrowser ? browserAssetReader : assetReader,
+    widgetService: createDevWidgetService(),
     archiveService: createDevArchiveService(),
     purchaseService: createDevPurchaseService(scenarioName, deviceStatus),
     syncEngine: createSyncEngine({ database, deviceStatus, photoStorage, syncStore }),

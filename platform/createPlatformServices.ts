@@ -17,6 +17,7 @@ import { photoPicker } from './photos/photoPicker';
 import { createPurchaseService } from './purchases/createPurchaseService';
 import { createSummaryService } from './summaries/createSummaryService';
 import { createSyncStore } from './sync/createSyncStore';
+import { createWidgetService } from './widgets/createWidgetService';
 
 export function createPlatformServices(): Services {
   const purchaseService = createPurchaseService();
@@ -31,6 +32,7 @@ export function createPlatformServices(): Services {
     nativeAppearance: Appearance,
     photoPicker,
     assetReader,
+    widgetService: createWidgetService(),
     archiveService,
     purchaseService,
     syncEngine: createSyncEngine({

@@ -9,6 +9,7 @@ import type { PurchaseService } from './purchases/purchaseService';
 import type { SettingsStore } from './settings/settingsStore';
 import type { SummaryService } from './summaries/summaryService';
 import type { SyncEngine } from './sync/syncEngine';
+import type { WidgetService } from './widgets/widgetService';
 
 /** Everything that touches the device or the network. An entry point passes it to AppRoot. */
 export interface Services {
@@ -19,6 +20,7 @@ export interface Services {
   nativeAppearance: NativeAppearance;
   photoPicker: PhotoPicker;
   assetReader: AssetReader;
+  widgetService: WidgetService;
   archiveService: ArchiveService;
   purchaseService: PurchaseService;
   syncEngine: SyncEngine;

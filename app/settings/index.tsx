@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Section } from '@/components/ui/Section';
+import { WidgetsRow } from '@/components/widgets/WidgetsRow';
 import { spacing } from '@/constants/theme';
 import { paths } from '@/utils/routes';
 
@@ -28,6 +29,7 @@ export default function SettingsRoute(): ReactNode {
         <ProStatusCard />
         <Section label={t('settings.appearance')}>
           <ThemeRow />
+          <WidgetsRow />
         </Section>
         <Section label={t('settings.journal')}>
           <SyncRow />

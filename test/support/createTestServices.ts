@@ -9,6 +9,7 @@ import { createTestDatabase } from './createTestDatabase';
 import { createFakePhotoPicker } from './fakes/fakePhotoPicker';
 import { createFakePurchaseService } from './fakes/fakePurchaseService';
 import { createFakeSummaryService } from './fakes/fakeSummaryService';
+import { createFakeWidgetService } from './fakes/fakeWidgetService';
 import { createMemoryPhotoStorage } from './fakes/memoryPhotoStorage';
 import { createMemoryStorage } from './fakes/memoryStorage';
 
@@ -33,6 +34,7 @@ export function createTestServices(overrides = {}) {
     purchaseService: createFakePurchaseService(settingsStore),
     summaryService: createFakeSummaryService(deviceStatus),
     syncEngine: createSyncEngine({ database, deviceStatus, photoStorage, syncStore }),
+    widgetService: createFakeWidgetService(),
     ...overrides,
   };
 }
