@@ -1,6 +1,6 @@
 import type { SummaryTargetType } from '@/models/summaryRequest';
 import type { DeviceStatus } from '@/services/deviceStatus';
-import type { SummaryService } from '@/services/summaries/summaryService';
+import { SummaryRateLimitError, type SummaryService } from '@/services/summaries/summaryService';
 import { truncateGraphemes } from '@/utils/text';
 import { compact, delay, maxBy } from 'es-toolkit';
 
@@ -28,7 +28,9 @@ function composeSummary(targetType: SummaryTargetType, texts: string[]): string 
 }
 
 /** Quotes the notes instead of calling a model, and follows the `summary` dev option. */
-export function createDevSummaryService(deviceStatus: DeviceStatus): SummaryService {
+export function createDevSummaryService(deviceStatus: DeviceStatus): SummaryService | null {
+  // Like the build configuration that it imitates, this value applies only at launch.
+  if (devOptions.getState().summary === 'unconfigured') return null;
   return {
     providerName: 'Example AI',
     summarizeTexts: async (targetType, texts, signal) => {
@@ -36,6 +38,9 @@ export function createDevSummaryService(deviceStatus: DeviceStatus): SummaryServ
       const { summary } = devOptions.getState();
       await delay(summary === 'slow' ? SLOW_LATENCY_MS : NORMAL_LATENCY_MS, { signal });
       if (summary === 'failing') throw new Error('The dev option summary is failing');
+      if (summary === 'rateLimited') {
+        throw new SummaryRateLimitError('The dev option summary is rateLimited');
+      }
       return { text: composeSummary(targetType, texts), generatedAt: Date.now() };
     },
   };

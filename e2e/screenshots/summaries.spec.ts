@@ -1,0 +1,120 @@
+import { getSampleId } from '@/dev/sample/sampleProject';
+import { captureVariants } from '@/e2e/support/captureVariants';
+import { getButton, getNote } from '@/e2e/support/editor';
+import {
+  captureScreenshot,
+  expect,
+  navigateTo,
+  openApp,
+  setDevOptions,
+  test,
+} from '@/e2e/support/preview';
+import { getNewEntryPath, getProjectPath, getStoryPath, paths } from '@/utils/routes';
+
+const LAMP = 'Walnut Desk Lamp';
+const PROJECT_ID = getSampleId(LAMP);
+const STORY_PATH = getStoryPath(getSampleId(LAMP, 'Wiring'));
+
+function pressButton(page, name) {
+  return getButton(page, name).last().click();
+}
+
+async function closeSheet(page, buttonName = 'Close') {
+  await pressButton(page, buttonName);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('project summary', async ({ page }) => {
+  await openApp(page, getProjectPath(PROJECT_ID), { scenario: 'sample', network: 'offline' });
+  await pressButton(page, 'AI summary');
+  await getButton(page, 'Allow and summarise').waitFor();
+  await captureVariants(page, 'summaries/consent');
+  await pressButton(page, 'Allow and summarise');
+  await page.getByText('You seem to be offline.').waitFor();
+  await captureVariants(page, 'summaries/offline');
+
+  await setDevOptions(page, { network: 'online', summary: 'failing' });
+  await pressButton(page, 'Try again');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreenshot(page, 'summaries/failed');
+
+  await setDevOptions(page, { summary: 'rateLimited' });
+  await pressButton(page, 'Try again');
+  await page.getByText('The limit on summaries').waitFor();
+  await captureScreenshot(page, 'summaries/rate-limited');
+
+  await setDevOptions(page, { summary: 'working' });
+  await pressButton(page, 'Try again');
+  await getButton(page, 'Regenerate').waitFor();
+  await captureScreenshot(page, 'summaries/current');
+
+  await setDevOptions(page, { summary: 'slow' });
+  await pressButton(page, 'Regenerate');
+  await captureVariants(page, 'summaries/loading');
+  await closeSheet(page);
+
+  await navigateTo(page, getNewEntryPath({ projectId: PROJECT_ID }));
+  await getNote(page).fill('A leather washer cured the sagging arm.');
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await pressButton(page, 'AI summary');
+  await page.getByText('Out of date').waitFor();
+  await captureVariants(page, 'summaries/stale');
+
+  await setDevOptions(page, { summary: 'failing' });
+  await pressButton(page, 'Regenerate');
+  await page.getByText('Your last summary is below.').waitFor();
+  await captureScreenshot(page, 'summaries/regeneration-failed');
+});
+
+test('story summary over a scene, and consent in Settings', async ({ page }) => {
+  await openApp(page, STORY_PATH, { scenario: 'sample', theme: 'topography', power: 'low' });
+  await getButton(page, 'AI summary').waitFor();
+  await captureScreenshot(page, 'summaries/story-actions');
+  await pressButton(page, 'AI summary');
+  await pressButton(page, 'Allow and summarise');
+  await getButton(page, 'Regenerate').waitFor();
+  await captureScreenshot(page, 'summaries/story');
+  await closeSheet(page);
+
+  await navigateTo(page, paths.settings);
+  await page.getByRole('button', { name: /^AI summaries/ }).click();
+  await captureScreenshot(page, 'summaries/settings-allowed');
+  await closeSheet(page, 'Withdraw consent');
+  await captureScreenshot(page, 'summaries/settings-withdrawn');
+
+  await navigateTo(page, paths.newProject);
+  await page
+    .getByRole('textbox')
+    .first()
+    .fill('Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail');
+  await pressButton(page, 'Create project');
+  await pressButton(page, 'AI summary');
+  await page.getByText('Nothing to summarise yet').waitFor();
+  await captureVariants(page, 'summaries/nothing-to-summarize');
+});
+
+test('locked controls, and a build without a server', async ({ page }) => {
+  await openApp(page, STORY_PATH, { scenario: 'sample', store: 'lapsed', summary: 'unconfigured' });
+  await getButton(page, 'AI summary, needs Pro').waitFor();
+  await captureVariants(page, 'summaries/story-locked');
+  await navigateTo(page, getProjectPath(PROJECT_ID, 'stories'));
+  await captureScreenshot(page, 'summaries/project-locked-collapsed');
+  await navigateTo(page, getProjectPath(getSampleId('Cedar Canoe')));
+  await captureVariants(page, 'summaries/project-locked');
+
+  await setDevOptions(page, { store: 'working' });
+  await pressButton(page, 'AI summary');
+  await captureScreenshot(page, 'summaries/not-configured');
+});
+
+test('partial summary', async ({ page }) => {
+  await openApp(page, '/', { scenario: 'large' });
+  await page
+    .getByRole('button', { name: /20,000 entries/ })
+    .first()
+    .click();
+  await pressButton(page, 'AI summary');
+  await pressButton(page, 'Allow and summarise');
+  await page.getByText('Covers only part of your log').waitFor();
+  await captureScreenshot(page, 'summaries/partial');
+});
