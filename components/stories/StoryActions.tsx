@@ -6,7 +6,6 @@ import { SummarySheet } from '@/components/summaries/SummarySheet';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { NewEntryButton } from '@/components/ui/NewEntryButton';
-import { spacing } from '@/constants/theme';
 import { useSummaryControl } from '@/hooks/summaries/useSummaryControl';
 import type { StoryOverview } from '@/models/story';
 
@@ -40,4 +39,5 @@ export function StoryActions({ story }: { story: StoryOverview }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexShrink: 1, paddingHorizontal: spacing.lg } });
+// With one icon or badge each, the pair fits a 320 pt screen on one line.
+const styles = StyleSheet.create({ button: { flexShrink: 1, paddingHorizontal: 14 } });

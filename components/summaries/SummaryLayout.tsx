@@ -10,8 +10,8 @@ import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 
 // Every state has the same minimum height, so that the sheet stays still between them.
-const BODY_HEIGHT = 380;
-const BODY_HEIGHT_RATIO = 0.45;
+const BODY_HEIGHT = 404;
+const BODY_HEIGHT_RATIO = 0.48;
 
 interface SummaryLayoutProps extends PropsWithChildren {
   title: string;

@@ -27,14 +27,13 @@ async function closeSheet(page, buttonName = 'Close') {
 test('project summary', async ({ page }) => {
   await openApp(page, getProjectPath(PROJECT_ID), { scenario: 'sample', network: 'offline' });
   await pressButton(page, 'AI summary');
-  await getButton(page, 'Allow and summarise').waitFor();
-  await captureVariants(page, 'summaries/consent');
-  await pressButton(page, 'Allow and summarise');
   await page.getByText('You seem to be offline.').waitFor();
   await captureVariants(page, 'summaries/offline');
 
   await setDevOptions(page, { network: 'online', summary: 'failing' });
   await pressButton(page, 'Try again');
+  await captureVariants(page, 'summaries/consent');
+  await pressButton(page, 'Allow and summarise');
   await getButton(page, 'Try again').waitFor();
   await captureScreenshot(page, 'summaries/failed');
 
@@ -58,6 +57,7 @@ test('project summary', async ({ page }) => {
   await page.getByRole('button', { name: /^Save/ }).click();
   await pressButton(page, 'AI summary');
   await page.getByText('Out of date').waitFor();
+  await expect(page.getByText('Entry saved')).toBeHidden();
   await captureVariants(page, 'summaries/stale');
 
   await setDevOptions(page, { summary: 'failing' });
@@ -87,7 +87,7 @@ test('story summary over a scene, and consent in Settings', async ({ page }) => 
     .getByRole('textbox')
     .first()
     .fill('Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail');
-  await pressButton(page, 'Create project');
+  await pressButton(page, 'Save');
   await pressButton(page, 'AI summary');
   await page.getByText('Nothing to summarise yet').waitFor();
   await captureVariants(page, 'summaries/nothing-to-summarize');

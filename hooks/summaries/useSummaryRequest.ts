@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { playHaptic } from '@/hooks/playHaptic';
+import { useDeviceState } from '@/hooks/useDeviceState';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { i18n } from '@/locales/i18n';
@@ -32,6 +33,9 @@ export function useSummaryRequest(
   const services = useServices();
   const queryClient = useQueryClient();
   const hasConsent = useSettings((settings) => settings.hasSummaryConsent);
+  const isOnline = useDeviceState((state) => state.isOnline);
+  // Consent would be of no use offline. generateSummary then rejects at once, and sends nothing.
+  const asksForConsent = !hasConsent && isOnline;
   const [isStarted, setIsStarted] = useState(startsOnMount);
   const { mutate, reset, error } = useMutation({
     mutationFn: (signal: AbortSignal) => generateSummary(services, target, signal),
@@ -41,7 +45,7 @@ export function useSummaryRequest(
   });
 
   useEffect(() => {
-    if (!isStarted || !hasConsent) return undefined;
+    if (!isStarted || asksForConsent) return undefined;
     const controller = new AbortController();
     mutate(controller.signal, {
       onSettled: (_result, requestError) => {
@@ -50,9 +54,9 @@ export function useSummaryRequest(
       },
     });
     return () => controller.abort();
-  }, [isStarted, hasConsent, mutate]);
+  }, [isStarted, asksForConsent, mutate]);
 
-  const startedStatus = hasConsent ? 'pending' : 'awaitingConsent';
+  const startedStatus = asksForConsent ? 'awaitingConsent' : 'pending';
   return {
     status: isStarted ? startedStatus : 'idle',
     error,

@@ -7,13 +7,16 @@ import { readTable } from '@/test/support/journalBuilders';
 import { renderApp } from '@/test/support/renderApp';
 import { getProjectPath } from '@/utils/routes';
 
-test('check 10: an offline Pro user who taps AI summary sees that it is unavailable', async () => {
-  const { services, projectId } = await createSummaryJournal();
-  services.deviceStatus.setState({ isOnline: false });
-  await renderApp(services, getProjectPath(projectId));
+test.each([true, false])(
+  'check 10: AI summary is unavailable offline, with hasSummaryConsent %p',
+  async (hasSummaryConsent) => {
+    const { services, projectId } = await createSummaryJournal({ hasSummaryConsent });
+    services.deviceStatus.setState({ isOnline: false });
+    await renderApp(services, getProjectPath(projectId));
 
-  await pressButton('AI summary');
+    await pressButton('AI summary');
 
-  expect(await screen.findByText('Summary unavailable, try again')).toBeOnTheScreen();
-  expect(await readTable(services.database, summaries)).toEqual([]);
-});
+    expect(await screen.findByText('Summary unavailable, try again')).toBeOnTheScreen();
+    expect(await readTable(services.database, summaries)).toEqual([]);
+  },
+);
