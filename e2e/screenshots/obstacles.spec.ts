@@ -34,6 +34,7 @@ test('obstacle list and sheets', async ({ page }) => {
   await pressButton(page, 'Delete obstacle');
   await captureScreenshot(page, 'obstacles/delete');
   await pressButton(page, 'Delete');
+  await expect(page.getByText('Oil won’t cure in the cold', { exact: true })).toBeHidden();
   await captureScreenshot(page, 'obstacles/deleted');
   await pressButton(page, 'Undo');
   await setDevOptions(page, { store: 'lapsed' });

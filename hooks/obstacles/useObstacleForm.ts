@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { playHaptic } from '@/hooks/playHaptic';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServices } from '@/hooks/useServices';
 import {
   getObstacleInput,
@@ -31,8 +30,6 @@ export function useObstacleForm(
   const { database, settingsStore } = useServices();
   const baseInput = getObstacleInput(baseObstacle);
   const form = useForm({ resolver: zodResolver(obstacleInputSchema), defaultValues: baseInput });
-  // A ref, because a second tap can arrive before the render that disables the button.
-  const isSavingRef = useRef(false);
 
   function writeObstacle(input: ObstacleInput): Promise<Obstacle> {
     const tier = settingsStore.getSettings();
@@ -40,18 +37,13 @@ export function useObstacleForm(
       ? updateObstacle(database, tier, baseObstacle.id, input, baseInput)
       : createObstacle(database, tier, projectId, input);
   }
-  const mutation = useMutation({ mutationFn: writeObstacle });
+  const mutation = useExclusiveMutation({ mutationFn: writeObstacle });
 
   function saveInput(input: ObstacleInput): void {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
     mutation.mutate(input, {
       onSuccess: ({ id }) => {
         playHaptic('success');
         onSaved(id);
-      },
-      onError: () => {
-        isSavingRef.current = false;
       },
     });
   }
