@@ -28,7 +28,8 @@ export function usePendingActionOnExit(): void {
       navigation.addListener('beforeRemove', () => {
         const performAction = pendingAction;
         pendingAction = null;
-        if (settingsStore.getSettings().isPro) performAction?.();
+        // Deferred until the action's own screen has the focus again.
+        if (performAction && settingsStore.getSettings().isPro) setTimeout(performAction, 0);
       }),
     [navigation, settingsStore],
   );

@@ -37,7 +37,7 @@ export function LegalNotice({ renewalTerms }: { renewalTerms: string }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  terms: { paddingHorizontal: spacing.xl },
+  terms: { maxWidth: 350, alignSelf: 'center' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
   linkLabel: { textDecorationLine: 'underline' },

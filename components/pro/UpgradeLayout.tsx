@@ -12,7 +12,6 @@ import { useIsCompactUpgrade } from '@/hooks/pro/useIsCompactUpgrade';
 import { useTheme } from '@/hooks/theme/useTheme';
 import { useContentPadding } from '@/hooks/useContentPadding';
 
-import { SceneScrim } from './SceneScrim';
 import { ThemeFan } from './ThemeFan';
 
 const COLUMN_WIDTH = 480;
@@ -44,7 +43,6 @@ export function UpgradeLayout({
 
   return (
     <>
-      {isAnimated && <SceneScrim hasGap={!isCompact} />}
       <View style={[styles.header, headerMargins]}>
         <View style={styles.headerStart}>
           <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />

@@ -6,14 +6,19 @@ import { ThemeBackground } from '@/components/themes/ThemeBackground';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { ScrollOffsetContext } from '@/hooks/useScreenScroll';
 
+interface ScreenProps extends PropsWithChildren {
+  /** Replaces the standard theme background. */
+  background?: ReactNode;
+}
+
 /** The root of every stack screen. It is opaque, so screens never show through in a transition. */
-export function Screen({ children }: PropsWithChildren): ReactNode {
+export function Screen({ background = <ThemeBackground />, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const scrollOffset = useSharedValue(0);
   return (
     <ScrollOffsetContext value={scrollOffset}>
       <View style={styles.screen}>
-        <ThemeBackground />
+        {background}
         {children}
       </View>
     </ScrollOffsetContext>

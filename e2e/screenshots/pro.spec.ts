@@ -57,6 +57,11 @@ test('Upgrade from each locked theme', async ({ page }) => {
     await captureState(page, `theme-${themeId}`, 'Billed each month');
     await pressButton(page, 'Close');
   }
+
+  await navigateTo(page, getUpgradePath('sunset'));
+  await captureVariants(page, 'pro/theme-sunset');
+  await pressButton(page, /^Buy Pro ·/);
+  await captureState(page, 'theme-sunset-success', 'Welcome to');
 });
 
 test('Pro status in Settings', async ({ page }) => {
