@@ -81,13 +81,17 @@ test('story summary over a scene, and consent in Settings', async ({ page }) => 
   await captureScreenshot(page, 'summaries/settings-allowed');
   await closeSheet(page, 'Withdraw consent');
   await captureScreenshot(page, 'summaries/settings-withdrawn');
+});
 
+test('project without notes', async ({ page }) => {
+  await openApp(page, paths.projects, { scenario: 'sample' });
   await navigateTo(page, paths.newProject);
   await page
     .getByRole('textbox')
     .first()
     .fill('Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail');
   await pressButton(page, 'Save');
+  await page.getByRole('button', { name: /^Clinker-Built/ }).click();
   await pressButton(page, 'AI summary');
   await page.getByText('Nothing to summarise yet').waitFor();
   await captureVariants(page, 'summaries/nothing-to-summarize');
