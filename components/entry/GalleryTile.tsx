@@ -7,7 +7,7 @@ import { PhotoImage } from '@/components/photos/PhotoImage';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { fixedColors } from '@/constants/palettes';
-import { usePlaceholderState } from '@/hooks/sync/usePlaceholderState';
+import { usePlaceholderHint } from '@/hooks/sync/usePlaceholderHint';
 import type { EntryDetail } from '@/models/entry';
 import { MAX_PHOTOS_PER_ENTRY } from '@/models/limits';
 import { getPhotoViewerPath } from '@/utils/routes';
@@ -20,14 +20,14 @@ interface GalleryTileProps {
 
 export function GalleryTile({ entry, photoId, style }: GalleryTileProps): ReactNode {
   const { t } = useTranslation();
-  const placeholderState = usePlaceholderState(photoId);
+  const placeholderHint = usePlaceholderHint(photoId);
   const position = entry.photoIds.indexOf(photoId) + 1;
   const total = entry.photoIds.length;
 
   return (
     <AppPressable
       aria-label={t('entry.photoLabel', { position, total })}
-      accessibilityHint={placeholderState && t(`sync.photo.${placeholderState}.message`)}
+      accessibilityHint={placeholderHint}
       onPress={() => router.push(getPhotoViewerPath(entry.id, photoId))}
       style={style}
     >

@@ -11,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { usePullToClose } from '@/hooks/entry/usePullToClose';
 import { navigateBack } from '@/hooks/navigateBack';
 import { playHaptic } from '@/hooks/playHaptic';
+import { usePlaceholderHint } from '@/hooks/sync/usePlaceholderHint';
 import type { EntryDetail, EntryPhoto } from '@/models/entry';
 import { applyAlpha } from '@/utils/color';
 
@@ -40,6 +41,7 @@ export function PhotoViewer({ entry, initialIndex }: PhotoViewerProps): ReactNod
   const { pullProgress, handleVerticalPull } = usePullToClose(navigateBack);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: 1 - pullProgress.get() }));
   const counter = { position: activeIndex + 1, total: entry.photos.length };
+  const placeholderHint = usePlaceholderHint(entry.photoIds[activeIndex] ?? '');
 
   function selectPhoto(index: number): void {
     playHaptic('selection');
@@ -53,6 +55,7 @@ export function PhotoViewer({ entry, initialIndex }: PhotoViewerProps): ReactNod
         accessible
         role="img"
         aria-label={t('entry.photoLabel', counter)}
+        accessibilityHint={placeholderHint}
         style={styles.gallery}
       >
         <Gallery

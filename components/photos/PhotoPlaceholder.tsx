@@ -12,9 +12,10 @@ import type { ImageSize } from '@/services/photos/photoStorage';
 
 /** The smallest frames that fit each text at a font scale of 1. */
 const MIN_TITLE_FRAME = { width: 104, height: 84 };
-const MIN_MESSAGE_FRAME = { width: 240, height: 180 };
+const MIN_MESSAGE_FRAME = { width: 240, height: 160 };
 
-const ICONS: Record<PhotoPlaceholderState, { name: IconName; color: ColorToken }> = {
+const ICONS: Record<PhotoPlaceholderState | 'loading', { name: IconName; color: ColorToken }> = {
+  loading: { name: 'image-outline', color: 'textTertiary' },
   waiting: { name: 'cloud-outline', color: 'textSecondary' },
   downloading: { name: 'cloud-download-outline', color: 'accent' },
   failed: { name: 'alert-circle-outline', color: 'danger' },
@@ -34,7 +35,7 @@ export function PhotoPlaceholder({ photoId }: { photoId: string }): ReactNode {
 
   return (
     <View onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)} style={styles.placeholder}>
-      {state && <Icon {...ICONS[state]} size={hasMessage ? 32 : 20} />}
+      <Icon {...ICONS[state ?? 'loading']} size={hasMessage ? 32 : 20} />
       {state && canFit(MIN_TITLE_FRAME) && (
         <AppText
           variant={hasMessage ? 'heading' : 'captionMedium'}

@@ -19,7 +19,10 @@ export function SyncRow(): ReactNode {
         icon={icon}
         title={description.title}
         subtitle={description.summary}
-        trailing={badge ? <SyncBadge kind={badge} /> : undefined}
+        // Only Turn on sync has a chevron, which would wrap the longer status titles.
+        trailing={
+          status.state === 'consentRequired' ? undefined : badge && <SyncBadge kind={badge} />
+        }
         onPress={() => setIsSheetOpen(true)}
       />
       <SyncSheet

@@ -11,11 +11,14 @@ import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
 import { spacing } from '@/constants/theme';
 import type { SyncDescription } from '@/hooks/sync/describeSyncStatus';
 import { getCloudTerms } from '@/hooks/sync/getCloudTerms';
-import type { SyncStatus } from '@/models/sync';
+import type { SyncState, SyncStatus } from '@/models/sync';
 
 import { SyncActions } from './SyncActions';
 import { SyncDetails } from './SyncDetails';
 import { SyncDiagram } from './SyncDiagram';
+
+/** The details do not describe the account that these states ask about. */
+const QUESTION_STATES: SyncState[] = ['consentRequired', 'differentAccount', 'accountDeclined'];
 
 interface SyncSheetProps {
   isOpen: boolean;
@@ -41,7 +44,7 @@ export function SyncSheet({ isOpen, status, description, onClose }: SyncSheetPro
             {description.message}
           </AppText>
         </View>
-        {status.state !== 'consentRequired' && (
+        {!QUESTION_STATES.includes(status.state) && (
           <SyncDetails status={status} progressLabel={description.summary} />
         )}
         <View style={styles.privacy}>

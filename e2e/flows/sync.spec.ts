@@ -32,6 +32,9 @@ async function appendToNote(page, text) {
   await expect(getVisibleText(page, text)).toBeVisible();
 }
 
+// Two devices start up in each test.
+test.slow();
+
 test.beforeEach(async ({ page, otherPage }) => {
   const account = randomUUID();
   await openSyncedApp(page, { scenario: 'free', account });

@@ -33,6 +33,8 @@ async function createEntryWithPhotos(page) {
   await addSamplePhotos(page, ['lamp-lit', 'lamp-base', 'lamp-joint']);
   await getButton(page, 'Photo 3 of 3').waitFor();
   await getButton(page, 'Save entry').click();
+  await page.getByText('Entry saved').waitFor();
+  await page.getByText('Entry saved').waitFor({ state: 'hidden' });
 }
 
 test('sync states', async ({ page }) => {

@@ -1,9 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
+import { debounce } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { useServices } from '@/hooks/useServices';
 import type { PhotoPlaceholderState } from '@/models/sync';
+
+/** Each retry for a file that the cloud lacks is a short download, which must not flicker. */
+const PLACEHOLDER_DEBOUNCE_MS = 500;
 
 /** Returns why the file of `photoId` is absent. Undefined while loading, or when it is present. */
 export function usePlaceholderState(photoId: string): PhotoPlaceholderState | undefined {
@@ -19,9 +23,14 @@ export function usePlaceholderState(photoId: string): PhotoPlaceholderState | un
 
   useEffect(() => {
     if (!isAbsent) return undefined;
-    return syncEngine.subscribeToPlaceholderStates((changedPhotoId) => {
-      if (changedPhotoId === photoId) void refetch();
+    const scheduleRefetch = debounce(() => void refetch(), PLACEHOLDER_DEBOUNCE_MS);
+    const unsubscribe = syncEngine.subscribeToPlaceholderStates((changedPhotoId) => {
+      if (changedPhotoId === photoId) scheduleRefetch();
     });
+    return () => {
+      scheduleRefetch.cancel();
+      unsubscribe();
+    };
   }, [syncEngine, photoId, isAbsent, refetch]);
 
   return isAbsent ? data : undefined;

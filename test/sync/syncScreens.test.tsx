@@ -114,7 +114,7 @@ describe('a photo that the other device has not uploaded', () => {
 
     await returnToForeground(tablet);
 
-    expect(screen.getByText('Didn’t download')).toBeOnTheScreen();
+    expect(await screen.findByText('Didn’t download')).toBeOnTheScreen();
   });
 
   test('says that no device has it after a week', async () => {
@@ -122,7 +122,7 @@ describe('a photo that the other device has not uploaded', () => {
 
     await returnToForeground(tablet);
 
-    expect(screen.getByText('No synced device has this photo any more.')).toBeOnTheScreen();
+    expect(await screen.findByText('No synced device has this photo any more.')).toBeOnTheScreen();
   });
 
   test('has no text at thumbnail size', () => {
