@@ -6,9 +6,10 @@ import { PhotoPlaceholder } from '@/components/photos/PhotoPlaceholder';
 import { SyncError } from '@/services/sync/syncStore';
 import { pressButton } from '@/test/support/editorActions';
 import { insertEntry } from '@/test/support/journalBuilders';
+import { advanceTime } from '@/test/support/renderApp';
 import { getEntryPath, paths } from '@/utils/routes';
 
-import { renderSyncedApp, returnToForeground } from './support/renderSyncedApp';
+import { renderSyncedApp } from './support/renderSyncedApp';
 import {
   createSyncDevice,
   createSyncedPair,
@@ -16,6 +17,9 @@ import {
   syncDevices,
 } from './support/syncDevices';
 import { buildFileUri } from './support/testCloud';
+
+/** The engine requests an awaited photo again within this time. */
+const FIRST_RETRY_MS = 10_000;
 
 let cloud, phone, tablet, projectId;
 
@@ -103,7 +107,7 @@ describe('a photo that the other device has not uploaded', () => {
     await phone.photoStorage.copyPhoto(photoId, buildFileUri(photoId));
     await syncDevices(phone);
 
-    await returnToForeground(tablet);
+    await advanceTime(FIRST_RETRY_MS);
 
     expect(queryPlaceholder()).toBeNull();
   });
@@ -112,7 +116,7 @@ describe('a photo that the other device has not uploaded', () => {
     const error = new SyncError('refused', 'The download was refused');
     jest.spyOn(tablet.syncStore, 'downloadAsset').mockRejectedValue(error);
 
-    await returnToForeground(tablet);
+    await advanceTime(FIRST_RETRY_MS);
 
     expect(await screen.findByText('Didn’t download')).toBeOnTheScreen();
   });
@@ -120,7 +124,7 @@ describe('a photo that the other device has not uploaded', () => {
   test('says that no device has it after a week', async () => {
     jest.setSystemTime(Date.now() + millisecondsInWeek);
 
-    await returnToForeground(tablet);
+    await advanceTime(FIRST_RETRY_MS);
 
     expect(await screen.findByText('No synced device has this photo any more.')).toBeOnTheScreen();
   });
