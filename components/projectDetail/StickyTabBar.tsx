@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -8,7 +7,7 @@ import { useObstacles } from '@/hooks/obstacles/useObstacles';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { COLLAPSED_FADE_RANGE, type CollapsingHeader } from '@/hooks/useCollapsingHeader';
 import { openUpgrade, useProGate } from '@/hooks/useProGate';
-import { getProjectPath, type ProjectTab } from '@/utils/routes';
+import type { ProjectTab } from '@/utils/routes';
 
 import { PROJECT_TABS } from './projectTabs';
 
@@ -46,8 +45,7 @@ export function StickyTabBar({
   async function selectLockedTab(): Promise<void> {
     const { data: obstacles } = await fetchObstacles();
     if (obstacles?.length === 0) {
-      // Upgrade still has the focus when the action runs, so `onSelectTab` would target its route.
-      openUpgrade(() => router.navigate(getProjectPath(projectId, 'obstacles')));
+      openUpgrade(() => onSelectTab('obstacles'));
     } else {
       onSelectTab('obstacles');
     }
