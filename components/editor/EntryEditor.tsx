@@ -1,12 +1,13 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackgroundAutosave } from '@/hooks/editor/useBackgroundAutosave';
 import { useEditorExit } from '@/hooks/editor/useEditorExit';
 import { useNoteEditor } from '@/hooks/editor/useNoteEditor';
 import { usePhotoPicker } from '@/hooks/editor/usePhotoPicker';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useServices } from '@/hooks/useServices';
 import { type Draft, isContentEmpty } from '@/models/draft';
 import { createDraftSession } from '@/services/editor/draftSession';
@@ -33,7 +34,7 @@ export function EntryEditor({ initialDraft, shouldOpenCamera }: EntryEditorProps
   const services = useServices();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const [session] = useState(() => createDraftSession(services, initialDraft));
   const [openSheetName, setOpenSheetName] = useState<EditorSheetName | null>(null);
   const noteEditor = useNoteEditor(session);

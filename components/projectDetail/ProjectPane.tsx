@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { ProjectObstacles } from '@/components/obstacles/ProjectObstacles';
 import { ProjectStories } from '@/components/stories/ProjectStories';
-import { durations, sizes } from '@/constants/theme';
+import { TabPanel } from '@/components/ui/TabPanel';
+import { sizes } from '@/constants/theme';
 import { useCollapsingHeader } from '@/hooks/useCollapsingHeader';
 import type { ProjectOverview } from '@/models/project';
 import type { ProjectTab } from '@/utils/routes';
@@ -31,7 +30,7 @@ export function ProjectPane({
   onPressEntry,
 }: ProjectPaneProps): ReactNode {
   const header = useCollapsingHeader(tab === 'timeline');
-  const marginTop = tab === 'timeline' ? 0 : header.collapsedHeight + sizes.touchTarget;
+  const tabBarBottom = header.collapsedHeight + sizes.touchTarget;
 
   return (
     <>
@@ -42,27 +41,23 @@ export function ProjectPane({
         selectedTab={tab}
         onSelectTab={onSelectTab}
       />
-      <Animated.View
-        key={tab}
-        entering={FadeIn.duration(durations.medium)}
-        style={[styles.content, { marginTop }]}
-      >
-        {tab === 'timeline' && (
-          <TimelineTab
-            project={project}
-            header={header}
-            selectedEntryId={selectedEntryId}
-            onPressEntry={onPressEntry}
-          />
-        )}
-        {tab === 'cards' && <CardsTab projectId={project.id} onPressEntry={onPressEntry} />}
-        {tab === 'stories' && <ProjectStories projectId={project.id} />}
-        {tab === 'obstacles' && (
-          <ProjectObstacles projectId={project.id} onPressEntry={onPressEntry} />
-        )}
-      </Animated.View>
+      <TabPanel isSelected={tab === 'timeline'}>
+        <TimelineTab
+          project={project}
+          header={header}
+          selectedEntryId={selectedEntryId}
+          onPressEntry={onPressEntry}
+        />
+      </TabPanel>
+      <TabPanel isSelected={tab === 'cards'} top={tabBarBottom}>
+        <CardsTab projectId={project.id} onPressEntry={onPressEntry} />
+      </TabPanel>
+      <TabPanel isSelected={tab === 'stories'} top={tabBarBottom}>
+        <ProjectStories projectId={project.id} />
+      </TabPanel>
+      <TabPanel isSelected={tab === 'obstacles'} top={tabBarBottom}>
+        <ProjectObstacles projectId={project.id} onPressEntry={onPressEntry} />
+      </TabPanel>
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

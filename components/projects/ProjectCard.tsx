@@ -18,9 +18,11 @@ const STATISTIC_VARIANTS = { countVariant: 'heading', unitVariant: 'captionSmall
 interface ProjectCardProps {
   project: ProjectOverview;
   isFullWidth: boolean;
+  /** Reduces the padding, so that the statistics stay on one line. */
+  isNarrow: boolean;
 }
 
-export function ProjectCard({ project, isFullWidth }: ProjectCardProps): ReactNode {
+export function ProjectCard({ project, isFullWidth, isNarrow }: ProjectCardProps): ReactNode {
   const { accessibilityLabel, lastEntryLabel } = useProjectLabels(project);
   return (
     <Card
@@ -29,7 +31,7 @@ export function ProjectCard({ project, isFullWidth }: ProjectCardProps): ReactNo
       style={styles.card}
     >
       <ProjectCover project={project} style={isFullWidth ? styles.wideCover : styles.cover} />
-      <View style={styles.body}>
+      <View style={[styles.body, isNarrow && styles.narrowBody]}>
         <View style={styles.title}>
           <AppText variant="headingSmall" numberOfLines={2}>
             {project.name}
@@ -54,6 +56,7 @@ const styles = StyleSheet.create({
   cover: { width: '100%', aspectRatio: 5 / 4 },
   wideCover: { width: '100%', aspectRatio: WIDE_COVER_ASPECT_RATIO },
   body: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  narrowBody: { paddingHorizontal: spacing.sm },
   title: { flexGrow: 1, gap: 2, paddingBottom: 2 },
   statistics: {
     flexDirection: 'row',

@@ -10,12 +10,16 @@ import { calculateColumnCount, GRID_GAP } from './gridLayout';
 import { ProjectCard } from './ProjectCard';
 
 const MAX_GRID_WIDTH = 1100;
+/** At the default text size. */
+const MIN_REGULAR_CELL_WIDTH = 172;
 const CELL_PADDING = GRID_GAP / 2;
 
 export function ProjectGrid({ projects }: { projects: ProjectOverview[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { paddingHorizontal } = useContentPadding(MAX_GRID_WIDTH);
-  const columnCount = calculateColumnCount(width - 2 * paddingHorizontal, fontScale);
+  const gridWidth = width - 2 * paddingHorizontal;
+  const columnCount = calculateColumnCount(gridWidth, fontScale);
+  const isNarrow = gridWidth / columnCount < MIN_REGULAR_CELL_WIDTH * fontScale;
 
   return (
     <ScreenList
@@ -30,7 +34,7 @@ export function ProjectGrid({ projects }: { projects: ProjectOverview[] }): Reac
       }}
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          <ProjectCard project={item} isFullWidth={columnCount === 1} />
+          <ProjectCard project={item} isFullWidth={columnCount === 1} isNarrow={isNarrow} />
         </View>
       )}
     />

@@ -45,4 +45,4 @@ export function TabPanel({ isSelected, top = 0, children }: TabPanelProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ unselected: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ unselected: { zIndex: -1, pointerEvents: 'none' } });

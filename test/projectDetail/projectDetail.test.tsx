@@ -166,6 +166,15 @@ describe('Cards', () => {
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 
+  test('keeps its position while another tab is selected', async () => {
+    await swipeDeck('left');
+
+    await pressControl('tab', 'Timeline');
+    await pressControl('tab', 'Cards');
+
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  });
+
   test('steps back when the last card is deleted', async () => {
     await swipeDeck('left');
 
