@@ -22,6 +22,11 @@ import { updateEntryLinks } from './entryLinks';
 import { updateEntryPhotos } from './entryPhotos';
 import { preserveLosingNote } from './preserveLosingNote';
 
+/** A new entry takes its draft's id, so a restored copy of that draft saves into the same entry. */
+export function getTargetEntryId({ id, entryId }: Draft): string {
+  return entryId ?? id;
+}
+
 function isNoteChanged({ content, base }: Draft): boolean {
   return content.note.bodyRich !== base?.content.note.bodyRich;
 }
@@ -49,7 +54,7 @@ function validateDraft(draft: Draft): void {
 async function insertEntry(transaction: Transaction, draft: Draft): Promise<Entry> {
   const entry = {
     // A purged entry keeps its id, because other devices still hold its photos under that id.
-    ...createSyncFields(draft.entryId ?? generateUuid()),
+    ...createSyncFields(getTargetEntryId(draft)),
     ...draft.content.note,
     ...draft.content.time,
     projectId: draft.projectId,
@@ -88,7 +93,7 @@ export function saveEntry(database: Database, tier: Tier, draft: Draft): Promise
     validateDraft(draft);
     await updateRecord(transaction, 'project', draft.projectId, { deleted: false });
 
-    const storedEntry = draft.entryId && (await findRecord(transaction, 'entry', draft.entryId));
+    const storedEntry = await findRecord(transaction, 'entry', getTargetEntryId(draft));
     const entry = storedEntry
       ? await updateEntry(transaction, storedEntry, draft)
       : await insertEntry(transaction, draft);
