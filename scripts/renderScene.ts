@@ -7,6 +7,7 @@ import { memoize, once } from 'es-toolkit';
 
 import type { AnimatedThemeId } from '@/models/theme';
 import { scenes } from '@/shaders/scenes';
+import { createUniforms } from '@/shaders/uniforms';
 
 // Renders scenes in Node with Skia's CPU backend, for tests, benchmarks and still images.
 
@@ -20,6 +21,8 @@ export interface SceneFrame {
   pixelRatio?: number;
   /** The part of the canvas to render. The default is the whole canvas. */
   crop?: { x: number; y: number; width: number; height: number };
+  /** The default is true, as in the app. */
+  isDithered?: boolean;
 }
 
 export interface Bitmap {
@@ -55,16 +58,18 @@ function createImageInfo(canvasKit: CanvasKit, width: number, height: number): I
 export async function renderShader(source: string, frame: SceneFrame): Promise<Bitmap> {
   const canvasKit = await loadCanvasKit();
   const effect = await compileShader(source);
-  const { phase, scrollOffset = 0, pixelRatio = 1 } = frame;
+  const { scrollOffset = 0, pixelRatio = 1, isDithered = true } = frame;
   const crop = frame.crop ?? { x: 0, y: 0, width: frame.width, height: frame.height };
   const width = Math.round(crop.width * pixelRatio);
   const height = Math.round(crop.height * pixelRatio);
 
   const surface = canvasKit.MakeSurface(width, height);
   if (!surface) throw new Error(`Cannot create a surface of ${width} x ${height} pixels.`);
-  const shader = effect.makeShader([frame.width, frame.height, phase, scrollOffset]);
+  const uniforms = createUniforms({ ...frame, scrollOffset });
+  const shader = effect.makeShader(Object.values(uniforms).flat());
   const paint = new canvasKit.Paint();
   paint.setShader(shader);
+  paint.setDither(isDithered);
   const canvas = surface.getCanvas();
   canvas.scale(pixelRatio, pixelRatio);
   canvas.translate(-crop.x, -crop.y);

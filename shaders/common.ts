@@ -3,7 +3,6 @@
 // Conventions:
 //   position    Fragment coordinate in dp. The origin is top left and y increases downward.
 //   point       Coordinate in the local space that the function documents.
-//   unit        Length of one scene unit in dp; see getSceneUnit.
 //   *_CYCLES    Repetitions per loop. Must be integers, or the image jumps when phase wraps.
 //   *_PARALLAX  Limit of a layer's scroll displacement, in dp unless stated otherwise.
 //   draw*       Returns a composited color.
@@ -18,16 +17,14 @@
 
 export const commonSource = `
 uniform float2 resolution;  // Canvas size in dp.
+uniform float sceneUnit;  // Length of one scene unit in dp.
 uniform float phase;  // Loop progress, 0 to 1 over 120 s.
-uniform float scrollOffset;  // Content scroll offset in dp. Any finite value is valid.
+uniform float parallax;  // The content's scroll offset, mapped to the range (-1, 1).
 
 const float TAU = 6.2831853;
 const float GOLDEN_RATIO = 1.618;  // The fractions of its multiples spread evenly over [0, 1).
 const float3 BLACK = float3(0.0);
 const float EDGE_SHARPNESS = 1.4;  // Change in coverage per dp across an anti-aliased edge.
-
-// Scroll offset in dp at which parallax reaches half of its limit.
-const float PARALLAX_HALF_OFFSET = 600.0;
 
 // Hash key increments. They are multiples of 1/4096, so keys are exact in 32-bit floats and do
 // not depend on how a GPU compiler orders the arithmetic.
@@ -46,19 +43,6 @@ float getLoopAngle(float cycleCount) {
 
 float4 getLoopAngles(float4 cycleCounts) {
   return phase * (TAU * cycleCounts);
-}
-
-// Maps scrollOffset to the range (-1, 1).
-float getParallax() {
-  return scrollOffset / (abs(scrollOffset) + PARALLAX_HALF_OFFSET);
-}
-
-// Returns the length of one scene unit in dp. It is close to the canvas height on phones and
-// tablets, and larger than the height in preview tiles so that details remain visible there.
-float getSceneUnit() {
-  const float HEIGHT_WEIGHT = 0.8;
-  const float BASE_LENGTH = 170.0;  // dp
-  return resolution.y * HEIGHT_WEIGHT + BASE_LENGTH;
 }
 
 float sumComponents(float4 values) {
@@ -105,13 +89,5 @@ float sampleRidge(float x) {
   const float4 DETAIL_AMPLITUDES = float4(0.08, 0.05, 0.028, 0.016);
   return dot(abs(fract(x * PEAK_FREQUENCIES) - 0.5), PEAK_AMPLITUDES) +
          dot(abs(fract(x * DETAIL_FREQUENCIES) - 0.5), DETAIL_AMPLITUDES);
-}
-
-// Adds a static low-discrepancy dither to prevent banding, and returns an opaque color.
-half4 ditherColor(float3 color, float2 position) {
-  // Cycles per dp. The pattern stays at pixel scale for device pixel ratios from 1 to 3.5.
-  const float2 DITHER_FREQUENCY = float2(4.529, 3.419);
-  const float DITHER_RANGE = 2.0 / 255.0;
-  return half4(color + (fract(dot(position, DITHER_FREQUENCY)) - 0.5) * DITHER_RANGE, 1.0);
 }
 `;

@@ -1,8 +1,8 @@
 import { forestTreesSource } from './forestTrees';
 
 // Forest: ridges of conifers in moonlit mist.
-// Layers, back to front: sky with stars and moon, four tree rows in mist, moon shafts, two spruces,
-// fireflies.
+// Layers, back to front: sky with clouds and moon, four tree rows in mist, moon shafts,
+// two spruces, fireflies.
 // Motions: mist drifts, boughs sway, shafts sweep, fireflies wander and blink.
 // Lengths are in canvas heights unless stated otherwise.
 
@@ -13,9 +13,9 @@ const float3 SHADED_MIST_COLOR = float3(0.022, 0.118, 0.110);
 const float3 LIT_MIST_COLOR = float3(0.17, 0.345, 0.315);
 const float3 TREE_COLOR = float3(0.006, 0.050, 0.048);
 const float3 SPRUCE_COLOR = float3(0.005, 0.030, 0.030);
-const float3 MOON_COLOR = float3(0.72, 0.77, 0.66);  // A brighter moon needs more opaque cards.
+const float3 MOON_COLOR = float3(0.64, 0.70, 0.59);  // A brighter moon needs more opaque cards.
 const float3 SHAFT_COLOR = float3(0.56, 0.82, 0.72);
-const float3 FIREFLY_COLOR = float3(0.92, 0.86, 0.36);
+const float3 FIREFLY_COLOR = float3(0.72, 0.62, 0.22);
 
 const float FOREST_PARALLAX = 0.04;  // Fraction of y, so that nearer rows move farther.
 const float2 MOON_CENTER = float2(0.64, 0.3);  // Fraction of the canvas.
@@ -23,12 +23,10 @@ const float MOON_RADIUS = 0.021;
 const float MOON_HALO_RADIUS = 4.0;  // Moon radii.
 const float MOONLIGHT_RADIUS_SQUARED = 0.085;
 const float AMBIENT_LIGHT = 0.35;
-const float STAR_CELL_SIZE = 27.0;  // dp
-const float STAR_EXTENT = 0.045;  // Maximum star radius as a fraction of its cell.
 const float4 MIST_CYCLES = float4(-6, 3, -2, 9);
 const float4 SHAFT_CYCLES = float4(2, -3, 4, -5);
 
-const float FIREFLY_MIN_Y = 0.6;
+const float FIREFLY_MIN_Y = 0.68;
 const float FIREFLY_FADE_HEIGHT = 0.07;
 const float FIREFLY_CELL_SIZE = 0.072;  // Scene units.
 const float FIREFLY_EXTENT = 0.19;  // Glow radius as a fraction of the cell.
@@ -48,20 +46,15 @@ float3 drawMoon(float3 color, float2 point) {
   return mix(color, MOON_COLOR, mix(halo * halo * halo * HALO_OPACITY, discOpacity, disc));
 }
 
-// Thins mistColor into clouds above the moon, and adds one star per grid cell in the gaps.
-float3 drawSky(float3 mistColor, float4 mistWaves, float2 position, float2 moonOffset) {
+// Thins mistColor into clouds above the moon.
+float3 drawSky(float3 mistColor, float4 mistWaves, float2 moonOffset) {
   const float2 WISP_FREQUENCIES = float2(105.0, 34.0);
   const float WISP_TURBULENCE = 1.8;
   const float WISP_AMPLITUDE = 0.55;
   const float CLEARING_RATE = 3.5;
   float4 wisps = sampleWaveNoise(moonOffset.yx, WISP_FREQUENCIES, mistWaves.yzwx * WISP_TURBULENCE);
   float cloud = sumComponents(wisps * WISP_AMPLITUDE + mistWaves);
-  float2 grid = position / STAR_CELL_SIZE;
-  float4 random = hashCell(floor(grid));
-  float star = max(random.z - length(getParticleOffset(grid, random, STAR_EXTENT)) / STAR_EXTENT,
-                   0.0);
-  return mix(mistColor, SKY_COLOR + star, smoothstep(0.0, 1.0,
-                                                     moonOffset.y * (cloud - CLEARING_RATE)));
+  return mix(mistColor, SKY_COLOR, smoothstep(0.0, 1.0, moonOffset.y * (cloud - CLEARING_RATE)));
 }
 
 // Returns the intensity of the moon shafts along the unit vector whose x is directionX.
@@ -85,7 +78,7 @@ float3 drawBackground(float2 position, float y) {
   float mist = sumComponents(mistWaves);
   float3 color = mix(SHADED_MIST_COLOR, LIT_MIST_COLOR,
                      (moonlight + AMBIENT_LIGHT) * (mist * MIST_VARIATION + MIST_DENSITY));
-  color = moonOffset.y < 0.0 ? drawSky(color, mistWaves, position, moonOffset) : color;
+  color = moonOffset.y < 0.0 ? drawSky(color, mistWaves, moonOffset) : color;
   color = moonDistance < MOON_RADIUS * MOON_HALO_RADIUS
       ? drawMoon(color, moonOffset / MOON_RADIUS)
       : color;
@@ -117,7 +110,7 @@ float3 shadeFirefly(float centerDistance, float4 random, float y) {
 // Returns the light from a grid with one firefly per cell.
 float3 shadeFireflies(float2 position, float y) {
   const float2 PATH_CYCLES = float2(5, 7);
-  float2 grid = position / (getSceneUnit() * FIREFLY_CELL_SIZE);
+  float2 grid = position / (sceneUnit * FIREFLY_CELL_SIZE);
   float4 random = hashCell(floor(grid));
   float2 center = sin((phase * PATH_CYCLES + random.xy) * TAU) * (0.5 - FIREFLY_EXTENT) + 0.5;
   float centerDistance = distance(fract(grid), center);
@@ -125,12 +118,12 @@ float3 shadeFireflies(float2 position, float y) {
 }
 
 half4 main(float2 position) {
-  float y = position.y / resolution.y * (getParallax() * FOREST_PARALLAX + 1.0);
+  float y = position.y / resolution.y * (parallax * FOREST_PARALLAX + 1.0);
   float coverage = getSpruceCoverage(position.x, y);
   float3 color = coverage < 1.0
       ? mix(drawBackground(position, y), SPRUCE_COLOR, coverage)
       : SPRUCE_COLOR;
   color = y > FIREFLY_MIN_Y ? color + shadeFireflies(position, y) : color;
-  return ditherColor(color, position);
+  return half4(color, 1.0);
 }
 `;

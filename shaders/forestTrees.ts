@@ -13,12 +13,12 @@ const float4 VALLEY_OPACITIES = float4(0.0, 0.02, 0.1, 0.6);
 const float4 MIST_START_DEPTHS = float4(0.01, 0.025, 0.04, 0.1);
 const float4 MIST_END_DEPTHS = float4(0.11, 0.13, 0.18, 0.28);
 const float MIST_DISPLACEMENT = 0.012;
-const float SOLID_ROW_DEPTH = 1.18;  // Tree heights below a row's top at which it has no gaps.
+const float SOLID_ROW_DEPTH = 1.05;  // Tree heights below a row's top at which it has no gaps.
 
 // The trunks of the spruces stand on the side edges of the canvas.
 const float LEFT_SPRUCE_TIP_Y = -0.36;
 const float RIGHT_SPRUCE_TIP_Y = -0.07;
-const float MAX_CROWN_RADIUS = 0.162;  // Limit that the radius approaches with depth.
+const float MAX_CROWN_RADIUS = 0.146;  // Limit that the radius approaches with depth.
 const float HALF_RADIUS_DEPTH = 0.62;  // Depth below the tip at which it is half of that limit.
 const float TRUNK_RADIUS = 0.1;  // Crown radii.
 const float WIND_CYCLES = 17.0;
@@ -74,7 +74,7 @@ float getBoughCoverage(float trunkDistance, float depth, float reach) {
   const float4 BOUGH_SEEDS = float4(11.0, 47.3, 83.6, 131.8);
   const float4 DROOPS = float4(0.95, 0.7, 1.15, 0.8);
   const float TIP_LIFT = 0.46;
-  const float MIN_BOUGH_LENGTH = 0.42;  // Crown radii.
+  const float MIN_BOUGH_LENGTH = 0.52;  // Crown radii.
   const float SPINE_POSITION = 0.2;  // Fraction of a bough's interval that is above its spine.
   const float UPPER_FRINGE_SCALE = 3.0;
   const float FRINGE_TAPER = 0.3;  // Crown radii from the tip at which the fringe is half grown.
@@ -109,7 +109,7 @@ float getSpruceCoverage(float x, float y) {
   // Boughs are longer on a wider canvas. On a phone, the weighted size is the canvas height.
   const float2 SIZE_WEIGHTS = float2(0.6, 0.724);
   float trunkDistance = min(x, resolution.x - x) / dot(resolution, SIZE_WEIGHTS);
-  float depth = y - mix(LEFT_SPRUCE_TIP_Y, RIGHT_SPRUCE_TIP_Y, step(resolution.x * 0.5, x));
+  float depth = y - (x * 2.0 < resolution.x ? LEFT_SPRUCE_TIP_Y : RIGHT_SPRUCE_TIP_Y);
   float crownRadius = depth / (depth + HALF_RADIUS_DEPTH) * MAX_CROWN_RADIUS;
   return trunkDistance < crownRadius
       ? getBoughCoverage(trunkDistance, depth, trunkDistance / crownRadius)

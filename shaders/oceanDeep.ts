@@ -1,9 +1,9 @@
 import { oceanAnimalsSource } from './oceanAnimals';
 
 // Ocean Deep: rays and jellyfish between a sunlit surface and a kelp bed.
-// Layers, back to front: water and surface caustics, two reefs, light shafts, marine snow, rays,
-// fish, jellyfish, kelp.
-// Motions: caustics ripple, shafts sway, snow sinks, animals swim, kelp sways in one current.
+// Layers, back to front: water and surface caustics, two reefs, light shafts, rays, fish,
+// jellyfish, kelp.
+// Motions: caustics ripple, shafts sway, animals swim, kelp sways in one current.
 // Lengths are in canvas heights unless stated otherwise.
 
 export const oceanDeepSource = `
@@ -22,11 +22,6 @@ const float4 SHAFT_CYCLES = float4(3, -5, 7, -9);
 const float SURFACE_DEPTH = 0.18;
 const float4 SURFACE_SWELL_CYCLES = float4(9, 11, -14, 13);
 const float4 CAUSTIC_CYCLES = float4(-7, 8, 10, -6);
-
-const float SNOW_CELL_SIZE = 28.0;  // dp
-const float SNOW_ROW_COUNT = 13.0;  // Period of the pattern, and rows that it sinks per loop.
-const float SNOW_INTENSITY = 0.62;
-const float SNOW_EXTENT = 0.07;  // Maximum particle radius as a fraction of its cell.
 
 const float MAX_REEF_HEIGHT = 0.18;
 const float KELP_CYCLES = 9.0;
@@ -66,15 +61,6 @@ float getCausticIntensity(float2 point) {
   float2 lines = LINE_WIDTH_SQUARED / (fields * fields + LINE_WIDTH_SQUARED);
   float fade = smoothstep(0.0, SURFACE_DEPTH, SURFACE_DEPTH - point.y);
   return ((lines.x + lines.y) * LINE_WEIGHT + lines.x * lines.y - MEAN_PATTERN) * fade * INTENSITY;
-}
-
-// Returns the intensity of the marine snow, with one particle per grid cell.
-float getSnowIntensity(float2 position) {
-  float2 grid = position / SNOW_CELL_SIZE;
-  grid.y = mod(grid.y - phase * SNOW_ROW_COUNT, SNOW_ROW_COUNT);
-  float4 random = hashCell(floor(grid));
-  return max(random.z - length(getParticleOffset(grid, random, SNOW_EXTENT)) / SNOW_EXTENT, 0.0) *
-         random.w * SNOW_INTENSITY;
 }
 
 // Draws a far and a near kelp stalk. rootOffsets is in grid cells, and tipOffsets is the height
@@ -164,14 +150,14 @@ float3 drawDepths(float3 color, float2 point) {
 
 half4 main(float2 position) {
   float2 point = (position - resolution * float2(0.5, 0.0)) / resolution.y;
-  float2 scrolledPoint = float2(point.x, 1.0 - point.y - getParallax() * FOREGROUND_PARALLAX);
+  float2 scrolledPoint = float2(point.x, 1.0 - point.y - parallax * FOREGROUND_PARALLAX);
   float3 color = mix(SHALLOW_COLOR, DEEP_COLOR, point.y * (2.0 - point.y)) +
-                 (getShaftIntensity(point) + getSnowIntensity(position)) * SUNLIGHT_COLOR;
+                 getShaftIntensity(point) * SUNLIGHT_COLOR;
   color = point.y < SURFACE_DEPTH ? drawSurface(color, point) : color;
   color = abs(scrolledPoint.y - SCHOOL_HEIGHT) < SCHOOL_HALF_HEIGHT
       ? drawSchools(color, scrolledPoint - float2(0.0, SCHOOL_HEIGHT))
       : color;
   color = scrolledPoint.y < MAX_JELLYFISH_HEIGHT ? drawDepths(color, scrolledPoint) : color;
-  return ditherColor(color, position);
+  return half4(color, 1.0);
 }
 `;

@@ -1,7 +1,7 @@
 // Rainbow: two folded silk ribbons with the spectrum across their width.
 // Layers, back to front: pleated backdrop, glow, a distant ribbon behind the header, the two
-// translucent sheets of the main ribbon, dust.
-// Motions: the ribbons undulate and twist, a sheen travels, the backdrop sways, dust rises.
+// translucent sheets of the main ribbon.
+// Motions: the ribbons undulate and twist, a sheen travels, the backdrop sways.
 
 export const rainbowSource = `
 const float3 BACKGROUND_COLOR = float3(0.024, 0.020, 0.046);
@@ -42,12 +42,6 @@ const float DISTANT_RIBBON_Y = 0.2;  // In its own units, as is the next value.
 const float DISTANT_RIBBON_MAX_Y = 0.47;
 const float DISTANT_RIBBON_OPACITY = 0.6;
 
-const float DUST_PARALLAX = 90.0;
-const float DUST_CELL_SIZE = 58.0;  // dp
-const float DUST_ROW_COUNT = 8.0;  // Period of the pattern, and rows that it rises per loop.
-const float DUST_EXTENT = 0.08;  // Maximum particle radius as a fraction of its cell.
-const float DUST_TWINKLE_CYCLES = 14.0;
-
 // Returns the ribbon color. normalOffset runs from -1 (crimson edge) to 1 (violet edge). The gold
 // range is narrow because yellow turns olive at the luminance that text contrast allows.
 float3 getSpectrumColor(float normalOffset) {
@@ -74,8 +68,8 @@ void blendSheet(float normalOffset, float tangentOffset, float spread, inout flo
   const float FOLD_DIFFUSE_SPREAD = 22.0;  // dp
   const float SHEEN_DIFFUSE = 0.42;
   const float AMBIENT_DIFFUSE = 0.06;
-  const float SHEEN_SPECULAR = 0.4;
-  const float AMBIENT_SPECULAR = 0.14;
+  const float SHEEN_SPECULAR = 0.26;  // Brighter threads interfere with the strokes of small text.
+  const float AMBIENT_SPECULAR = 0.1;
   const float FOLD_SPECULAR = 0.7;
   const float FOLD_SPECULAR_FALLOFF = 0.024;  // Per dp of spread.
   const float EDGE_FADE_WIDTH = 0.45;
@@ -140,26 +134,6 @@ float3 drawDistantRibbon(float3 color, float2 position) {
              step(MIN_CANVAS_HEIGHT, resolution.y) * DISTANT_RIBBON_OPACITY);
 }
 
-// Returns the light from one dust particle. falloff is 1 at its center and 0 at its edge.
-float3 shadeParticle(float falloff, float4 random) {
-  const float MIN_EXPONENT = 3.0;
-  const float MAX_EXPONENT = 12.0;
-  const float WHITENESS = 0.4;
-  const float INTENSITY = 0.6;
-  float twinkle = max(sin(getLoopAngle(DUST_TWINKLE_CYCLES) + random.x * TAU), 0.0);
-  float profile = pow(falloff, mix(MIN_EXPONENT, MAX_EXPONENT, random.w));
-  return (getSpectrumColor(random.z * 2.0 - 1.0) + WHITENESS) * (profile * twinkle * INTENSITY);
-}
-
-// Returns the light from a rising grid with one dust particle per cell.
-float3 shadeDust(float2 position) {
-  float2 grid = position / DUST_CELL_SIZE;
-  grid.y = mod(grid.y + phase * DUST_ROW_COUNT, DUST_ROW_COUNT);
-  float4 random = hashCell(floor(grid));
-  float falloff = 1.0 - length(getParticleOffset(grid, random, DUST_EXTENT)) / DUST_EXTENT;
-  return falloff > 0.0 ? shadeParticle(falloff, random) : BLACK;
-}
-
 // Returns the light from the pleats and from the glow around the ribbon, which is offset scene
 // units away. The glow is cool beside the ribbon's violet edge and warm beside its crimson edge.
 float3 shadeBackdrop(float pleatCoordinate, float offset, float halfWidth) {
@@ -177,9 +151,8 @@ float3 shadeBackdrop(float pleatCoordinate, float offset, float halfWidth) {
 }
 
 half4 main(float2 position) {
-  float unit = getSceneUnit();
-  float2 parallax = float2(0.0, getParallax());
-  float2 point = (position - resolution * RIBBON_CENTER + parallax * RIBBON_PARALLAX) / unit;
+  float2 center = resolution * RIBBON_CENTER - float2(0.0, parallax * RIBBON_PARALLAX);
+  float2 point = (position - center) / sceneUnit;
   // The ribbon follows the canvas diagonal, so it crosses the canvas at every aspect ratio.
   float2 diagonal = normalize(resolution * RIBBON_DIRECTION);
   float tangentOffset = dot(point, diagonal * float2(1.0, -1.0));
@@ -194,8 +167,7 @@ half4 main(float2 position) {
   color = position.y < resolution.y * (DISTANT_RIBBON_SCALE * DISTANT_RIBBON_MAX_Y)
       ? drawDistantRibbon(color, position)
       : color;
-  color = drawRibbon(color, offset, halfWidth, tangentOffset, unit);
-  color += shadeDust(position + parallax * DUST_PARALLAX);
-  return ditherColor(color + BACKGROUND_COLOR, position);
+  color = drawRibbon(color, offset, halfWidth, tangentOffset, sceneUnit);
+  return half4(color + BACKGROUND_COLOR, 1.0);
 }
 `;

@@ -12,9 +12,8 @@ const float3 MEADOW_COLOR = float3(0.010, 0.014, 0.038);
 const float3 WINDOW_COLOR = float3(1.0, 0.68, 0.32);
 
 const float MAX_MOUNTAIN_HEIGHT = 0.265;
-const float HAZE_BOTTOM = 0.1;  // Haze hides the mountains completely below this height.
-const float HAZE_TOP = 0.23;
-const float MIN_SKY_HEIGHT = 0.12;
+const float HAZE_BOTTOM = 0.12;  // Haze hides the sky and the mountains below this height.
+const float HAZE_TOP = 0.215;
 const float2 CABIN_POSITION = float2(0.12, 0.083);
 const float CABIN_HEIGHT = 0.027;
 const float CABIN_BOUNDS_RADIUS = 2.4;  // Cabin heights.

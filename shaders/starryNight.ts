@@ -24,7 +24,7 @@ const float AIRGLOW_TOP = 0.48;
 
 const float2 GALAXY_CENTER = float2(0.46, 0.38);  // Fraction of the canvas.
 const float2 GALAXY_NORMAL = float2(0.91, 0.415);  // Unit vector across the band.
-const float GALAXY_HALF_WIDTH = 0.172;  // Scene units.
+const float GALAXY_HALF_WIDTH = 0.155;  // Scene units.
 const float GALAXY_CUTOFF = 0.84;  // Half-widths. Beyond this the light is under one 8-bit step.
 const float CLOUD_TURBULENCE = 1.8;
 
@@ -65,7 +65,7 @@ float sampleCloudDetail(float2 point, float4 medium) {
 
 // Returns the light from the galaxy. position is relative to GALAXY_CENTER, normalOffset runs from
 // -1 to 1 across the band, and warmth in [0, 1] blends the arm color into the core color.
-float3 shadeGalaxy(float2 position, float normalOffset, float warmth, float unit) {
+float3 shadeGalaxy(float2 position, float normalOffset, float warmth) {
   const float COARSE_FREQUENCY = 21.0;
   const float MEDIUM_FREQUENCY = 52.0;
   const float CLOUD_AMPLITUDE = 0.11;
@@ -74,11 +74,11 @@ float3 shadeGalaxy(float2 position, float normalOffset, float warmth, float unit
   const float LANE_DISPLACEMENT = 0.2;
   const float LANE_SEPARATION = 0.05;
   const float LANE_SEPARATION_VARIATION = 0.08;
-  const float LANE_SHARPNESS = 24.0;
+  const float LANE_SHARPNESS = 21.0;
   const float DUST_VARIATION = 0.62;
   const float OPAQUE_CLEARANCE = -0.65;
   const float TRANSPARENT_CLEARANCE = 0.6;
-  float2 point = position / unit;
+  float2 point = position / sceneUnit;
   float4 coarse = sampleWaveNoise(point.yx, float2(COARSE_FREQUENCY), DUST_SEED);
   float4 medium = sampleWaveNoise(point, float2(MEDIUM_FREQUENCY), coarse.yzwx * CLOUD_TURBULENCE);
   float profile = 1.0 - normalOffset * normalOffset;
@@ -91,7 +91,7 @@ float3 shadeGalaxy(float2 position, float normalOffset, float warmth, float unit
                      (coarse.w * LANE_SEPARATION_VARIATION + LANE_SEPARATION);
   float transmission = smoothstep(OPAQUE_CLEARANCE, TRANSPARENT_CLEARANCE,
                                   laneOffset * laneOffset * LANE_SHARPNESS +
-         cloud * DUST_VARIATION);
+                                      cloud * DUST_VARIATION);
   float density = halo * transmission * (cloud * 0.5 + 1.0);
   float3 coreColor = mix(GALAXY_ARM_COLOR, GALAXY_CORE_COLOR, warmth);
   return (coreColor * (halo * profile) + GALAXY_HALO_COLOR + getFaintStarLight(position)) * density;
@@ -138,7 +138,7 @@ float3 shadeStars(float4 positions) {
 }
 
 // Returns the light from the current meteor, which starts below the header.
-float3 shadeMeteor(float2 position, float unit) {
+float3 shadeMeteor(float2 position) {
   const float SEED = 3.0;
   const float2 MIN_START = float2(0.1, 0.28);  // Fraction of the canvas.
   const float2 MAX_START = float2(0.9, 0.44);
@@ -151,41 +151,39 @@ float3 shadeMeteor(float2 position, float unit) {
   float2 start = resolution * mix(MIN_START, MAX_START, random.xy);
   float slope = mix(MIN_SLOPE, MAX_SLOPE, random.z);
   float2 direction = normalize(float2(random.x < 0.5 ? 1.0 : -1.0, slope));
-  float2 offset = (position - start) / unit - direction * progress * METEOR_PATH_LENGTH;
+  float2 offset = (position - start) / sceneUnit - direction * progress * METEOR_PATH_LENGTH;
   float tailDistance = clamp(-dot(offset, direction), 0.0, METEOR_TAIL_LENGTH);
-  float lineDistance = length(offset + direction * tailDistance) * unit;
+  float lineDistance = length(offset + direction * tailDistance) * sceneUnit;
   float taper = 1.0 - tailDistance / METEOR_TAIL_LENGTH;
   float intensity = taper * taper * sin(progress * TAU / 2.0) * INTENSITY;
   return HOT_STAR_COLOR * (intensity / (lineDistance * lineDistance + HALF_WIDTH_SQUARED));
 }
 
 // Returns the sky color. height is the fraction of the canvas above the bottom edge.
-float3 drawSky(float2 position, float height, float parallax) {
+float3 drawSky(float2 position, float height) {
   const float2 PAN_ANGLE_OFFSETS = float2(0.0, TAU / 4.0);
-  float unit = getSceneUnit();
   float2 pan = sin(getLoopAngle(PAN_CYCLES) + PAN_ANGLE_OFFSETS) * PAN_RADII;
   pan.y += parallax * SKY_PARALLAX;
   float2 skyPosition = position - resolution * GALAXY_CENTER + pan;
-  float normalOffset = dot(skyPosition, GALAXY_NORMAL / GALAXY_HALF_WIDTH) / unit;
+  float normalOffset = dot(skyPosition, GALAXY_NORMAL / GALAXY_HALF_WIDTH) / sceneUnit;
   float3 color = mix(LOW_SKY_COLOR, ZENITH_COLOR, height) +
       (abs(normalOffset) < GALAXY_CUTOFF
-          ? shadeGalaxy(skyPosition, normalOffset, 1.0 - height, unit)
+          ? shadeGalaxy(skyPosition, normalOffset, 1.0 - height)
           : BLACK) +
       shadeStars(float4(skyPosition, skyPosition + pan));
   // The condition depends only on a uniform, so every backend skips the body.
   if (fract(phase * METEOR_CYCLES) < METEOR_DUTY_CYCLE) {
-    color += shadeMeteor(position, unit);
+    color += shadeMeteor(position);
   }
   return mix(AIRGLOW_COLOR, color, smoothstep(AIRGLOW_BOTTOM, AIRGLOW_TOP, height));
 }
 
 half4 main(float2 position) {
-  float parallax = getParallax();
   float height = 1.0 - (position.y + parallax * LANDSCAPE_PARALLAX) / resolution.y;
-  float3 color = height > MIN_SKY_HEIGHT ? drawSky(position, height, parallax) : HAZE_COLOR;
+  float3 color = height > HAZE_BOTTOM ? drawSky(position, height) : HAZE_COLOR;
   color = height < MAX_MOUNTAIN_HEIGHT
       ? drawLandscape(color, float2((position.x - resolution.x * 0.5) / resolution.y, height))
       : color;
-  return ditherColor(color, position);
+  return half4(color, 1.0);
 }
 `;

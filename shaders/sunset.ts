@@ -1,5 +1,5 @@
 // Sunset: a low sun over a bay, under clouds lit from below.
-// Layers, back to front: sky and sun, clouds, gulls, far and near headlands, water.
+// Layers, back to front: sky, clouds, sun, gulls, far and near headlands, water.
 // Motions: cloud bands drift, cloud detail drifts faster, gulls glide, the water ripples.
 
 export const sunsetSource = `
@@ -109,7 +109,7 @@ float3 drawClouds(float3 color, float2 point, float altitude, float bloom) {
 }
 
 // Draws a flock of four gulls that repeats along x and advances by one period per loop.
-float3 drawGulls(float3 color, float2 point, float unit) {
+float3 drawGulls(float3 color, float2 point) {
   const float FLOCK_SPACING = 0.9;  // Scene units.
   const float4 X_OFFSETS = float4(0.925, 0.97, 1.005, 1.045);  // Fraction of FLOCK_SPACING.
   const float4 Y_OFFSETS = float4(0.008, -0.008, 0.016, -0.018);
@@ -127,15 +127,7 @@ float3 drawGulls(float3 color, float2 point, float unit) {
   float4 wingDistances = abs((point.y - GULL_ALTITUDE - Y_OFFSETS) / HALF_SPANS -
                              spans * (WING_RISE + wingbeats - spans * WING_CURVATURE));
   float margin = dot(max((1.0 - spans) * BODY_HALF_HEIGHT - wingDistances, 0.0), HALF_SPANS);
-  return mix(color, NEAR_HEADLAND_COLOR, saturate(margin * unit * 2.0) * OPACITY);
-}
-
-float3 drawSky(float2 point, float altitude) {
-  float2 bloomOffset = (point - SUN_CENTER) / BLOOM_RADII;
-  float bloom = 1.0 / (dot(bloomOffset, bloomOffset) + 1.0);
-  float3 color = getSkyGradient(altitude) + (bloom * INNER_BLOOM_COLOR + OUTER_BLOOM_COLOR) * bloom;
-  color = distance(point, SUN_CENTER) < SUN_RADIUS ? drawSun(color, point) : color;
-  return drawClouds(color, point, altitude, bloom);
+  return mix(color, NEAR_HEADLAND_COLOR, saturate(margin * sceneUnit * 2.0) * OPACITY);
 }
 
 // Draws both headlands. sharpness is the reciprocal of the edge width in scene units.
@@ -155,6 +147,23 @@ float3 drawHeadlands(float3 color, float2 point, float sharpness, float opacity)
   float2 coverage = saturate((HEIGHTS * profiles * tapers - point.y) * sharpness) * OPACITIES *
                     opacity;
   return mix(mix(color, FAR_HEADLAND_COLOR, coverage.x), NEAR_HEADLAND_COLOR, coverage.y);
+}
+
+// Draws the objects in the lowest part of the sky.
+float3 drawHorizon(float3 color, float2 point) {
+  color = distance(point, SUN_CENTER) < SUN_RADIUS ? drawSun(color, point) : color;
+  color = point.y > GULL_ALTITUDE - GULL_BAND_HALF_HEIGHT ? drawGulls(color, point) : color;
+  return point.y < MAX_HEADLAND_HEIGHT
+      ? drawHeadlands(color, point, sceneUnit * EDGE_SHARPNESS, 1.0)
+      : color;
+}
+
+float3 drawSky(float2 point, float altitude) {
+  float2 bloomOffset = (point - SUN_CENTER) / BLOOM_RADII;
+  float bloom = 1.0 / (dot(bloomOffset, bloomOffset) + 1.0);
+  float3 color = getSkyGradient(altitude) + (bloom * INNER_BLOOM_COLOR + OUTER_BLOOM_COLOR) * bloom;
+  color = drawClouds(color, point, altitude, bloom);
+  return point.y < GULL_ALTITUDE + GULL_BAND_HALF_HEIGHT ? drawHorizon(color, point) : color;
 }
 
 // Returns the tilt of the water toward the viewer, in about [-1, 1].
@@ -194,17 +203,9 @@ float3 drawWater(float x, float depth) {
 }
 
 half4 main(float2 position) {
-  float unit = getSceneUnit();
-  float horizonY = resolution.y * HORIZON_Y - getParallax() * HORIZON_PARALLAX;
-  float2 point = float2(position.x - resolution.x * SUN_X, horizonY - position.y) / unit;
-  float3 color = point.y > 0.0 ? drawSky(point, 1.0 - position.y / horizonY) : BLACK;
-  color = abs(point.y - GULL_ALTITUDE) < GULL_BAND_HALF_HEIGHT
-      ? drawGulls(color, point, unit)
-      : color;
-  color = point.y > 0.0 && point.y < MAX_HEADLAND_HEIGHT
-      ? drawHeadlands(color, point, unit * EDGE_SHARPNESS, 1.0)
-      : color;
-  color = point.y <= 0.0 ? drawWater(point.x, -point.y) : color;
-  return ditherColor(color, position);
+  float horizonY = resolution.y * HORIZON_Y - parallax * HORIZON_PARALLAX;
+  float2 point = float2(position.x - resolution.x * SUN_X, horizonY - position.y) / sceneUnit;
+  float3 skyColor = point.y > 0.0 ? drawSky(point, 1.0 - position.y / horizonY) : BLACK;
+  return half4(point.y <= 0.0 ? drawWater(point.x, -point.y) : skyColor, 1.0);
 }
 `;

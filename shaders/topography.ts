@@ -1,6 +1,6 @@
 // Topography: a relief map cut from stacked sheets. Tone and soft shadows carry the relief, because
 // thin bright lines have the weight of text strokes and compete with labels.
-// Layers, back to front: terraces, their shadows, their lit edges, survey marks.
+// Layers, back to front: terraces, their shadows, their lit edges.
 // Motions: the terrain morphs, a survey light travels, a highlight climbs through the terraces.
 
 export const topographySource = `
@@ -42,12 +42,6 @@ const float2 SURVEY_PATH_EXTENT = float2(0.32, 0.2);  // Fraction of the canvas.
 const float SURVEY_LIGHT_RADIUS = 0.33;  // Fraction of the canvas height.
 const float SURVEY_LIGHT_FACE_GAIN = 0.3;
 const float SURVEY_LIGHT_EDGE_GAIN = 0.8;
-
-const float3 MARK_COLOR = float3(0.13, 0.135, 0.125);
-const float MARK_PARALLAX = 72.0;
-const float MARK_SPACING = 97.5;  // dp
-const float MARK_ARM_LENGTH = 4.0;  // dp
-const float MARK_HALF_WIDTH = 0.8;  // dp
 
 // Sums four plane waves. Returns (value, d/dx, d/dy); the gradient is analytic because runtime
 // effects have no derivative functions.
@@ -112,17 +106,10 @@ float getShadowOpacity(float2 edgeDistances, float exposure) {
          (SHADOW_OPACITY - exposure * SHADOW_OPACITY_VARIATION);
 }
 
-// Draws a cross. distances holds the dp from the cross center along each axis.
-float3 drawMark(float3 color, float2 distances) {
-  float stroke = saturate(1.0 - min(distances.x, distances.y) / MARK_HALF_WIDTH);
-  return color + MARK_COLOR * stroke * saturate(MARK_ARM_LENGTH - length(distances));
-}
-
 half4 main(float2 position) {
-  float unit = max(getSceneUnit(), MIN_SCENE_UNIT);
-  float2 parallax = float2(0.0, getParallax());
-  float2 point = (position - resolution * SUMMIT_POSITION + parallax * TERRAIN_PARALLAX) / unit;
-  float3 terrain = sampleTerrain(point) * TERRACES_PER_ELEVATION_UNIT;
+  float unit = max(sceneUnit, MIN_SCENE_UNIT);
+  float2 summit = resolution * SUMMIT_POSITION - float2(0.0, parallax * TERRAIN_PARALLAX);
+  float3 terrain = sampleTerrain((position - summit) / unit) * TERRACES_PER_ELEVATION_UNIT;
   float slope = length(terrain.yz) + MIN_SLOPE;
   float exposure = dot(terrain.yz, LIGHT_DIRECTION) / slope;
   float terraceIndex = floor(terrain.x);
@@ -139,11 +126,6 @@ half4 main(float2 position) {
       ? mix(color, mix(BASIN_EDGE_COLOR, SUMMIT_EDGE_COLOR, tints.y),
             getEdgeOpacity(terraceIndex, edgeDistances.x, exposure, surveyLight))
       : color;
-
-  float2 markOffset = fract((position + parallax * MARK_PARALLAX) / MARK_SPACING) - 0.5;
-  color = length(markOffset) < MARK_ARM_LENGTH / MARK_SPACING
-      ? drawMark(color, abs(markOffset) * MARK_SPACING)
-      : color;
-  return ditherColor(color, position);
+  return half4(color, 1.0);
 }
 `;

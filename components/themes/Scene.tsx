@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palettes } from '@/constants/palettes';
@@ -17,12 +17,21 @@ const MAX_CANVAS_DEPTH = 1;
 /** Fills its parent with a live scene, or with the theme's gradient if the shader fails to compile. */
 export function Scene({ themeId }: { themeId: AnimatedThemeId }): ReactNode {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const viewRef = useRef<View>(null);
   const frame = useSceneFrame();
   const hasCanvas = useScreenDepth() <= MAX_CANVAS_DEPTH && width > 0 && height > 0;
   const effect = compileScene(themeId);
 
+  // onLayout arrives after the first paint, which would open a pushed screen on the bare gradient.
+  useLayoutEffect(() => {
+    viewRef.current?.measure((_x, _y, viewWidth, viewHeight) =>
+      setSize({ width: viewWidth, height: viewHeight }),
+    );
+  }, []);
+
   return (
     <View
+      ref={viewRef}
       aria-hidden
       testID={`scene-${themeId}`}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}

@@ -5,6 +5,7 @@ import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import type { SceneFrame } from '@/models/sceneClock';
 import { SCENE_LOOP_DURATION_MS } from '@/shaders/scenes';
+import { createUniforms } from '@/shaders/uniforms';
 
 const MAX_PIXEL_RATIO = 2;
 
@@ -27,7 +28,7 @@ export const ShaderCanvas = memo(function ShaderCanvas({
   const uniforms = useDerivedValue(() => {
     const { elapsedMs, scrollOffset } = frame.get();
     const phase = (stillPhase + elapsedMs / SCENE_LOOP_DURATION_MS) % 1;
-    return { resolution: [width, height], phase, scrollOffset };
+    return createUniforms({ width, height, phase, scrollOffset });
   });
 
   // A canvas always has the display's density, so a smaller one is drawn and then enlarged.
@@ -37,7 +38,7 @@ export const ShaderCanvas = memo(function ShaderCanvas({
   return (
     <View style={[styles.container, canvasSize, { transform: [{ scale }] }]}>
       <Canvas colorSpace="srgb" style={canvasSize}>
-        <Fill>
+        <Fill dither>
           <Shader source={effect} uniforms={uniforms} transform={[{ scale: 1 / scale }]} />
         </Fill>
       </Canvas>

@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { act, cleanup, fireEvent, screen, within } from 'expo-router/testing-library';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { compileScene } from '@/components/themes/compileScene';
 import { palettes } from '@/constants/palettes';
@@ -85,11 +85,11 @@ describe('animation', () => {
     await pushScreen(paths.settings);
 
     fireEvent.scroll(screen.UNSAFE_getAllByType(ScrollView).at(-1), {
-      nativeEvent: { contentOffset: { y: 400 } },
+      nativeEvent: { contentOffset: { y: 600 } },
     });
     await advanceTime(2000);
 
-    expect(getUniforms(getCanvases()[1]).scrollOffset).toBeCloseTo(400, 0);
+    expect(getUniforms(getCanvases()[1]).parallax).toBeCloseTo(0.5, 3);
   });
 });
 
@@ -135,6 +135,18 @@ describe('navigation', () => {
 
     const [coveredUniforms, focusedUniforms] = getCanvases().map(getUniforms);
     expect(focusedUniforms.phase).toBeCloseTo(coveredUniforms.phase, 2);
+  });
+
+  test('creates the canvas of a pushed screen before its first layout event', async () => {
+    await renderSunset();
+    const measure = jest.mocked(View.prototype.measure);
+    measure.mockImplementation((callback) => callback(0, 0, 390, 840, 0, 0));
+
+    act(() => router.push(paths.settings));
+    await advanceTime();
+    measure.mockReset();
+
+    expect(getCanvases()).toHaveLength(2);
   });
 
   test('animates only the focused screen', async () => {
