@@ -169,6 +169,28 @@ describe('the system appearance', () => {
     expect(nativeAppearance.setColorScheme).toHaveBeenLastCalledWith('unspecified');
   });
 
+  test('does not show Classic while the dark override is still reported', async () => {
+    await renderProThemes();
+    jest.mocked(useColorScheme).mockReturnValue('dark');
+    await selectTheme('Rainbow');
+    await advanceTime(durations.long);
+
+    await selectTheme('Classic');
+
+    expect(getBackgroundPaletteIds()).toEqual(['rainbow']);
+  });
+
+  test('returns to Classic on a dark device, which emits no appearance event', async () => {
+    jest.mocked(useColorScheme).mockReturnValue('dark');
+    await renderProThemes();
+    await selectTheme('Rainbow');
+
+    await selectTheme('Classic');
+    await advanceTime(durations.long);
+
+    expect(getBackgroundPaletteIds()[0]).toBe('classicDark');
+  });
+
   test('has light status bar content in an animated theme on a light device', async () => {
     await renderProThemes();
 
