@@ -24,14 +24,14 @@ interface Figure {
 
 const { names } = themeStrings;
 const FIGURES: Figure[] = [
-  { paletteId: 'sunset', screenName: 'settings', caption: names.sunset },
-  { paletteId: 'starryNight', screenName: 'calendar', caption: names.starryNight },
-  { paletteId: 'oceanDeep', screenName: 'editor', caption: names.oceanDeep },
+  { paletteId: 'sunset', screenName: 'stories-filtered', caption: names.sunset },
+  { paletteId: 'starryNight', screenName: 'search', caption: names.starryNight },
+  { paletteId: 'oceanDeep', screenName: 'obstacles', caption: names.oceanDeep },
   { paletteId: 'rainbow', screenName: 'stories', caption: names.rainbow },
-  { paletteId: 'forest', screenName: 'projects', caption: names.forest },
+  { paletteId: 'forest', screenName: 'search', caption: names.forest },
   { paletteId: 'topography', screenName: 'timeline', caption: names.topography },
-  { paletteId: 'classicDark', screenName: 'cards', caption: `${names.classic}, dark` },
-  { paletteId: 'classicLight', screenName: 'entry', caption: `${names.classic}, light` },
+  { paletteId: 'classicDark', screenName: 'calendar', caption: `${names.classic}, dark` },
+  { paletteId: 'classicLight', screenName: 'projects', caption: `${names.classic}, light` },
 ];
 
 function readDataUrl(path: string, mediaType: string): string {

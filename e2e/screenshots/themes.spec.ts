@@ -1,10 +1,18 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { captureScreenshot, navigateTo, openApp, test } from '@/e2e/support/preview';
 import { ANIMATED_THEME_IDS } from '@/models/theme';
-import { getEntryEditorPath, getEntryPath, getProjectPath, paths } from '@/utils/routes';
+import {
+  getEntryEditorPath,
+  getEntryPath,
+  getProjectPath,
+  getSearchPath,
+  paths,
+} from '@/utils/routes';
 
 const LAMP = 'Walnut Desk Lamp';
 const ENTRY_ID = getSampleId(LAMP, 'Dimmer, solved');
+/** The sample's dates are relative to today, so a late date fills the year's calendar. */
+const SYSTEM_TIME = '2026-11-14T18:00:00';
 
 // The animated themes run on a light device, to show that they are dark regardless.
 const PALETTES = [
@@ -26,17 +34,25 @@ for (const { paletteId, theme, colorScheme } of PALETTES) {
       await captureScreenshot(page, `themes/${paletteId}-${name}`);
     }
 
+    await page.clock.setSystemTime(SYSTEM_TIME);
     await page.emulateMedia({ colorScheme });
     await openApp(page, paths.projects, { scenario: 'sample', theme, power: 'low' });
     await captureScreen('projects', LAMP);
     await page.getByRole('tab', { name: 'Stories' }).click();
     await captureScreen('stories', 'Glaze tests');
+    await page.locator('[aria-checked], [aria-selected]').getByText('Stoneware Mugs').click();
+    await captureScreen('stories-filtered', 'Glaze tests');
     await page.getByRole('tab', { name: 'Calendar' }).click();
     await captureScreen('calendar', 'February');
     await navigateTo(page, getProjectPath(getSampleId(LAMP)));
     await captureScreen('timeline', 'First light');
     await page.getByRole('tab', { name: 'Cards' }).click();
     await captureScreen('cards', /^1 of /);
+    await page.getByRole('tab', { name: 'Obstacles' }).click();
+    await captureScreen('obstacles', 'Arm sags at full reach');
+    await navigateTo(page, getSearchPath());
+    await page.getByRole('searchbox').fill('dimmer');
+    await captureScreen('search', 'Breadboard');
     await navigateTo(page, getEntryPath(ENTRY_ID));
     await captureScreen('entry', 'What changed');
     await navigateTo(page, paths.settings);

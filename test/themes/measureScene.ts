@@ -1,16 +1,24 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
-import { maxBy, memoize, range } from 'es-toolkit';
+import { maxBy, meanBy, memoize, range, uniqBy } from 'es-toolkit';
 
 import { HEADER_OVERLAY_HEIGHT } from '@/constants/palettes';
 import { renderScene } from '@/scripts/renderScene';
 import { scenes } from '@/shaders/scenes';
 
+// Rendering whole frames on the CPU is slow. A sparse grid of samples locates the brightest regions,
+// and only those are rendered densely. Lengths are in points.
+
 extend([a11yPlugin]);
 
-const PIXEL_RATIO = 0.5;
-/** In points: the height of a lowercase letter at the smallest text size. */
+/** The height of a lowercase letter at the smallest text size, and the spacing of the samples. */
 const PATCH_SIZE = 6;
+/** A region is centered on a sample and contains every patch that contains the sample. */
+const REGION_SIZE = 3 * PATCH_SIZE;
+const REGION_PIXEL_RATIO = 0.5;
+const REGION_COUNT = 150;
+/** One region per tile, so that a large bright area does not displace the stars and fireflies. */
+const TILE_SIZE = 30;
 /** The golden ratio, so that the sampled phases do not align with any motion's period. */
 const PHASE_STEP = 0.618;
 
@@ -36,62 +44,87 @@ export function getContrastRatio(firstColor, secondColor) {
   return colord(firstColor).contrast(secondColor);
 }
 
-// Reading a global is slow in Jest's sandbox, and this one is needed for every pixel.
-const { round } = Math;
+// Reading a global is slow in Jest's sandbox, and these are needed for every sample.
+const { floor, round } = Math;
 
-function getMeanColor({ width, pixels }, left, top, size) {
-  const sum = { r: 0, g: 0, b: 0 };
-  for (let y = top; y < top + size; y++) {
-    for (let x = left; x < left + size; x++) {
-      const offset = (y * width + x) * 4;
-      sum.r += pixels[offset];
-      sum.g += pixels[offset + 1];
-      sum.b += pixels[offset + 2];
-    }
-  }
-  const area = size * size;
-  return { r: round(sum.r / area), g: round(sum.g / area), b: round(sum.b / area) };
+async function renderRows(themeId, frame) {
+  const { width, height, pixels } = await renderScene(themeId, frame);
+  return range(height).map((rowIndex) =>
+    range(width).map((columnIndex) => {
+      const offset = (rowIndex * width + columnIndex) * 4;
+      return { r: pixels[offset], g: pixels[offset + 1], b: pixels[offset + 2] };
+    }),
+  );
 }
 
-/** Returns the mean color of the brightest square of `size` pixels in the first `rowCount` rows. */
-function findBrightestColor(bitmap, size, rowCount = bitmap.height) {
-  let brightestColor = { r: 0, g: 0, b: 0 };
-  for (let top = 0; top + size <= rowCount; top++) {
-    for (let left = 0; left + size <= bitmap.width; left++) {
-      const color = getMeanColor(bitmap, left, top, size);
-      if (getLuminance(color) > getLuminance(brightestColor)) brightestColor = color;
-    }
-  }
-  return brightestColor;
-}
-
-async function measureFrame(themeId, { width, height, topInset }, frameIndex) {
-  const bitmap = await renderScene(themeId, {
-    width,
-    height,
+async function sampleFrame(themeId, viewport, frameIndex) {
+  const frame = {
+    ...viewport,
     phase: (scenes[themeId].stillPhase + frameIndex * PHASE_STEP) % 1,
     scrollOffset: frameIndex % 2 === 0 ? 0 : 3000,
-    pixelRatio: PIXEL_RATIO,
-  });
-  const patchPixels = PATCH_SIZE * PIXEL_RATIO;
-  const headerRowCount = (topInset + HEADER_OVERLAY_HEIGHT) * PIXEL_RATIO;
+  };
+  const rows = await renderRows(themeId, { ...frame, pixelRatio: 1 / PATCH_SIZE });
+  return rows.flatMap((row, rowIndex) =>
+    row.map((color, columnIndex) => {
+      const x = (columnIndex + 0.5) * PATCH_SIZE;
+      const y = (rowIndex + 0.5) * PATCH_SIZE;
+      const tileKey = `${frameIndex},${floor(x / TILE_SIZE)},${floor(y / TILE_SIZE)}`;
+      return { frame, x, y, tileKey, color, luminance: getLuminance(color) };
+    }),
+  );
+}
+
+function getPatchColors(rows) {
+  const patchPixels = PATCH_SIZE * REGION_PIXEL_RATIO;
+  const offsets = range(rows.length - patchPixels + 1);
+  return offsets.flatMap((top) =>
+    offsets.map((left) => {
+      const colors = rows
+        .slice(top, top + patchPixels)
+        .flatMap((row) => row.slice(left, left + patchPixels));
+      const getMean = (channel) => round(meanBy(colors, (color) => color[channel]));
+      return { r: getMean('r'), g: getMean('g'), b: getMean('b') };
+    }),
+  );
+}
+
+/** Returns the brightest pixel and patch around `samples`, which are sorted brightest first. */
+async function findBrightestColors(themeId, samples: Awaited<ReturnType<typeof sampleFrame>>) {
+  const regionCenters = uniqBy(samples, (sample) => sample.tileKey).slice(0, REGION_COUNT);
+  const regions = await Promise.all(
+    regionCenters.map(({ frame, x, y }) =>
+      renderRows(themeId, {
+        ...frame,
+        pixelRatio: REGION_PIXEL_RATIO,
+        crop: {
+          x: x - REGION_SIZE / 2,
+          y: y - REGION_SIZE / 2,
+          width: REGION_SIZE,
+          height: REGION_SIZE,
+        },
+      }),
+    ),
+  );
   return {
-    brightestPixel: findBrightestColor(bitmap, 1),
-    brightestPatch: findBrightestColor(bitmap, patchPixels),
-    brightestHeaderPatch: findBrightestColor(bitmap, patchPixels, headerRowCount),
+    pixel: colord(maxBy(regions.flat(2), getLuminance)).toHex(),
+    patch: colord(maxBy(regions.flatMap(getPatchColors), getLuminance)).toHex(),
   };
 }
 
-/** Renders one frame for each of VIEWPORTS and returns the brightest colors among them. */
+/** Returns the brightest colors in one frame for each of VIEWPORTS. */
 export const measureScene = memoize(async (themeId) => {
-  const frames = await Promise.all(
-    VIEWPORTS.map((viewport, frameIndex) => measureFrame(themeId, viewport, frameIndex)),
+  const frameSamples = await Promise.all(
+    VIEWPORTS.map((viewport, frameIndex) => sampleFrame(themeId, viewport, frameIndex)),
   );
-  const selectBrightest = (name) =>
-    colord(maxBy(frames, (frame) => getLuminance(frame[name]))[name]).toHex();
+  const samples = frameSamples.flat().sort((first, second) => second.luminance - first.luminance);
+  const headerSamples = samples.filter(
+    ({ frame, y }) => y <= frame.topInset + HEADER_OVERLAY_HEIGHT,
+  );
+  const { pixel, patch } = await findBrightestColors(themeId, samples);
   return {
-    brightestPixel: selectBrightest('brightestPixel'),
-    brightestPatch: selectBrightest('brightestPatch'),
-    brightestHeaderPatch: selectBrightest('brightestHeaderPatch'),
+    brightestPixel: pixel,
+    brightestPatch: patch,
+    brightestHeaderPatch: (await findBrightestColors(themeId, headerSamples)).patch,
+    percentile95Pixel: colord(samples[floor(samples.length * 0.05)].color).toHex(),
   };
 });
