@@ -6,6 +6,7 @@ import { durations } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme/useTheme';
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useOpenSheetCount } from '@/hooks/useSheetPresentation';
+import { getNewEntryPath, type NewEntryParameters } from '@/utils/routes';
 
 // Editors are cards, not native modals, which would cover the sheets that the root hosts.
 const EDITOR_OPTIONS: NativeStackNavigationOptions = {
@@ -31,6 +32,12 @@ const OPTIONS_BY_ROUTE: Record<string, NativeStackNavigationOptions> = {
   search: { animation: 'fade', animationDuration: durations.medium },
 };
 
+/** Without an id, a Quick Entry link would replace an open editor that has other parameters. */
+function getNewEntryScreenId(_name: string, parameters: NewEntryParameters): string {
+  const { projectId, storyId, source } = parameters;
+  return getNewEntryPath({ projectId, storyId, source });
+}
+
 export function RootStack(): ReactNode {
   const { palette } = useTheme();
   const isReducedMotion = useDeviceState((state) => state.isReducedMotion);
@@ -45,7 +52,9 @@ export function RootStack(): ReactNode {
           ...OPTIONS_BY_ROUTE[route.name],
           ...(isReducedMotion && REDUCED_MOTION_OPTIONS),
         })}
-      />
+      >
+        <Stack.Screen name="entry/new" dangerouslySingular={getNewEntryScreenId} />
+      </Stack>
     </View>
   );
 }
