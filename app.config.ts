@@ -35,13 +35,6 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    entitlements: {
-      'com.apple.developer.icloud-container-identifiers': [`iCloud.${applicationId}`],
-      'com.apple.developer.icloud-services': ['CloudKit'],
-      'com.apple.developer.icloud-container-environment': isDevelopmentVariant
-        ? 'Development'
-        : 'Production',
-    },
   },
   android: {
     package: applicationId,
@@ -77,6 +70,10 @@ const config: ExpoConfig = {
         photosPermission: 'Benchlight adds the photos you choose to your entries.',
         microphonePermission: false,
       },
+    ],
+    [
+      './plugins/withCloudKit',
+      { environment: isDevelopmentVariant ? 'Development' : 'Production' },
     ],
     './plugins/withWidgets',
     './plugins/withBackupRules',

@@ -4,8 +4,9 @@ import { mapValues } from 'es-toolkit';
 import { fixedColors, palettes } from '@/constants/palettes';
 
 import { type ColorScheme, getPaletteId, type ThemeId } from './theme';
+import type { WidgetContent } from './widgetSnapshot';
 
-const STILL_SCRIM = 'rgba(0,0,0,0.2)';
+const PROMPT_SCRIM = 'rgba(0,0,0,0.2)';
 
 /** `#RRGGBB` or `#RRGGBBAA`, the notation that both widget libraries parse. */
 type HexColor = `#${string}`;
@@ -27,12 +28,17 @@ export function toHexColor(color: string): HexColor {
   return colord(color).toHex() as HexColor;
 }
 
-export function getWidgetColors(themeId: ThemeId, systemColorScheme: ColorScheme): WidgetColors {
+export function getWidgetColors(
+  themeId: ThemeId,
+  systemColorScheme: ColorScheme,
+  contentType: WidgetContent['type'],
+): WidgetColors {
   const palette = palettes[getPaletteId(themeId, systemColorScheme)];
   const colors = {
     gradientStart: palette.widgetGradient[0],
     gradientEnd: palette.widgetGradient[1],
-    stillScrim: STILL_SCRIM,
+    // Entries and stories put text over a scene's highlights, so they need a card's contrast.
+    stillScrim: contentType === 'prompt' ? PROMPT_SCRIM : palette.surface,
     textPrimary: palette.textPrimary,
     textSecondary: palette.textSecondary,
     accent: palette.accent,

@@ -53,7 +53,7 @@ function Row({ row, monogram, height, colors }: RowProps): ReactElement {
       <FlexWidget style={{ flex: 1, width: 0, marginHorizontal: 12 }}>
         <Label text={row.title} variant="title" color={colors.textPrimary} />
         <FlexWidget
-          style={{ flexDirection: 'row', alignItems: 'center', marginTop: -3, marginBottom: 3 }}
+          style={{ flexDirection: 'row', alignItems: 'center', marginTop: -1, marginBottom: 1 }}
         >
           {row.storyColor ? <Dot color={row.storyColor} size={6} /> : null}
           <Label text={row.projectName} color={colors.textSecondary} />

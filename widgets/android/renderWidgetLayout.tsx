@@ -47,7 +47,7 @@ export function renderWidgetLayout(
   const frame = { width, height, borderRadius: BORDER_RADIUS };
 
   function renderColorScheme(colorScheme: ColorScheme): ReactElement {
-    const colors = getWidgetColors(themeId, colorScheme);
+    const colors = getWidgetColors(themeId, colorScheme, content.type);
     const gradient = { from: colors.gradientStart, to: colors.gradientEnd };
     return (
       <OverlapWidget

@@ -26,7 +26,7 @@ interface WidgetPreviewProps {
 export function WidgetPreview({ name, content, width }: WidgetPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { themeId, colorScheme } = useTheme();
-  const colors = getWidgetColors(themeId, colorScheme);
+  const colors = getWidgetColors(themeId, colorScheme, content.type);
   const stillShape = name === 'RecentEntries' ? 'landscape' : 'square';
   return (
     <View

@@ -48,15 +48,17 @@ function describePhotos({
 
 function updateTimelines(
   snapshot: WidgetSnapshot,
-  sharedProps: Omit<WidgetLayoutProps, 'content'>,
+  imageProps: Pick<WidgetLayoutProps, 'photoUris' | 'stillUris'>,
 ): void {
   const now = new Date();
-  const storyId = snapshot.selectedStoryId;
+  const { themeId, selectedStoryId: storyId } = snapshot;
   for (const widgetName of WIDGET_NAMES) {
-    const getProps = (today: LocalDate | null): WidgetLayoutProps => ({
-      ...sharedProps,
-      content: selectWidgetContent(snapshot, widgetName, { today, storyId }),
-    });
+    const getProps = (today: LocalDate | null): WidgetLayoutProps => {
+      const content = selectWidgetContent(snapshot, widgetName, { today, storyId });
+      const light = getWidgetColors(themeId, 'light', content.type);
+      const dark = getWidgetColors(themeId, 'dark', content.type);
+      return { ...imageProps, content, colorsByScheme: { light, dark } };
+    };
     // The second entry stays until the app next runs, so it labels nothing "Today".
     createWidget(widgetName, WidgetLayout).updateTimeline([
       { date: now, props: getProps(toLocalDate(now)) },
@@ -66,18 +68,13 @@ function updateTimelines(
 }
 
 export async function publishIosSnapshot(snapshot: WidgetSnapshot): Promise<void> {
-  const { themeId } = snapshot;
-  const stills = describeStills(themeId);
+  const stills = describeStills(snapshot.themeId);
   const photos = describePhotos(snapshot);
   const images = compact([stills?.small, stills?.medium, ...Object.values(photos)]);
   // An image that cannot be stored must not keep deleted text or photos on the Home Screen.
   const results = await Promise.allSettled(images.map(storeSharedImage));
 
   updateTimelines(snapshot, {
-    colorsByScheme: {
-      light: getWidgetColors(themeId, 'light'),
-      dark: getWidgetColors(themeId, 'dark'),
-    },
     photoUris: mapValues(photos, getSharedUri),
     ...(stills && { stillUris: mapValues(stills, getSharedUri) }),
   });
