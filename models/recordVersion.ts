@@ -24,6 +24,13 @@ export function formatRecordKey({ type, id }: { type: string; id: string }): str
   return `${type}-${id}`;
 }
 
+export function getIdsOfType(
+  keys: readonly { type: string; id: string }[],
+  type: RecordType,
+): string[] {
+  return keys.filter((key) => key.type === type).map(({ id }) => id);
+}
+
 /** Returns a Map, because a large journal exceeds the property count of a Hermes object. */
 export function groupVersionsByKey(
   versions: readonly RecordVersion[],

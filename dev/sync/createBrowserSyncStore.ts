@@ -48,6 +48,7 @@ export function createBrowserSyncStore(scenarioName: ScenarioName): SyncStore {
     pushRecords: (records, token) =>
       callStore(WRITE_ERRORS, (store) => store.pushRecords(records, token)),
     deleteTombstones: (keys) => callStore(WRITE_ERRORS, (store) => store.deleteTombstones(keys)),
+    deleteAssets: (photoIds) => callStore(READ_ERRORS, (store) => store.deleteAssets(photoIds)),
     uploadAsset: (photoId, fileUri) =>
       callStore(UPLOAD_ERRORS, (store) => store.uploadAsset(photoId, fileUri)),
     downloadAsset: (photoId, storeFile) =>

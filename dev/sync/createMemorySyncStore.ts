@@ -1,4 +1,4 @@
-import { formatRecordKey } from '@/models/recordVersion';
+import { formatRecordKey, getIdsOfType } from '@/models/recordVersion';
 import { mergeWireRecords, type WireRecord } from '@/models/wireRecord';
 import { type AccountStatus, SyncError, type SyncStore } from '@/services/sync/syncStore';
 import { createEmitter } from '@/utils/createEmitter';
@@ -12,6 +12,7 @@ export interface MemorySyncStore extends SyncStore {
   setAccountStatus: (status: AccountStatus) => void;
   /** Erases the current account's data, as its user can in the system settings. */
   eraseData: () => void;
+  setStorageFull: (isFull: boolean) => void;
 }
 
 interface AccountData {
@@ -27,6 +28,7 @@ export function createMemorySyncStore({ pageSize = 1000 } = {}): MemorySyncStore
   const dataByAccountId = new Map<string, AccountData>();
   let account = DEFAULT_ACCOUNT;
   let lastSequence = 0;
+  let isStorageFull = false;
 
   function getAccountData(): AccountData {
     if (account.state !== 'available') {
@@ -39,6 +41,10 @@ export function createMemorySyncStore({ pageSize = 1000 } = {}): MemorySyncStore
     };
     dataByAccountId.set(account.accountId, data);
     return data;
+  }
+
+  function assertStorageAvailable(): void {
+    if (isStorageFull) throw new SyncError('storageFull', 'The storage quota is exceeded');
   }
 
   function storeRecord(record: WireRecord): void {
@@ -54,6 +60,13 @@ export function createMemorySyncStore({ pageSize = 1000 } = {}): MemorySyncStore
     rowsByKey.set(key, { record: keptRecord, sequence: ++lastSequence });
   }
 
+  async function deleteAssets(photoIds: readonly string[]): Promise<void> {
+    const data = getAccountData();
+    for (const photoId of photoIds) {
+      if (data.urisByPhotoId.delete(photoId)) data.generation = ++lastSequence;
+    }
+  }
+
   function setAccountStatus(status: AccountStatus): void {
     account = status;
     accountChanges.emit();
@@ -66,6 +79,9 @@ export function createMemorySyncStore({ pageSize = 1000 } = {}): MemorySyncStore
       data.rowsByKey.clear();
       data.urisByPhotoId.clear();
       data.generation = ++lastSequence;
+    },
+    setStorageFull: (isFull) => {
+      isStorageFull = isFull;
     },
     getAccountStatus: async () => account,
     requestConsent: async () => {
@@ -87,6 +103,7 @@ export function createMemorySyncStore({ pageSize = 1000 } = {}): MemorySyncStore
       };
     },
     pushRecords: async (records, token) => {
+      assertStorageAvailable();
       records.forEach(storeRecord);
       return { token, rejectedRecords: [] };
     },
@@ -95,13 +112,16 @@ export function createMemorySyncStore({ pageSize = 1000 } = {}): MemorySyncStore
       for (const key of keys) {
         const isTombstone = data.rowsByKey.get(formatRecordKey(key))?.record.purged === true;
         const isContentRemoved = !isTombstone && data.rowsByKey.delete(formatRecordKey(key));
-        const isFileRemoved = key.type === 'photo' && data.urisByPhotoId.delete(key.id);
-        if (isContentRemoved || isFileRemoved) data.generation = ++lastSequence;
+        if (isContentRemoved) data.generation = ++lastSequence;
       }
+      await deleteAssets(getIdsOfType(keys, 'photo'));
     },
+    deleteAssets,
     uploadAsset: async (photoId, fileUri) => {
       const { urisByPhotoId } = getAccountData();
-      if (!urisByPhotoId.has(photoId)) urisByPhotoId.set(photoId, fileUri);
+      if (urisByPhotoId.has(photoId)) return;
+      assertStorageAvailable();
+      urisByPhotoId.set(photoId, fileUri);
     },
     downloadAsset: async (photoId, storeFile) => {
       const uri = getAccountData().urisByPhotoId.get(photoId);

@@ -1,7 +1,7 @@
 import { or } from 'drizzle-orm';
 
-import { RECORD_TYPES, type RecordType } from '@/models/records';
-import type { RecordKey } from '@/models/recordVersion';
+import { RECORD_TYPES } from '@/models/records';
+import { getIdsOfType, type RecordKey } from '@/models/recordVersion';
 import { insertRows, isInList } from '@/services/database/bulkStatements';
 import type { DatabaseSession, Transaction } from '@/services/database/database';
 import { type RecordTable, recordTables } from '@/services/database/recordTables';
@@ -17,8 +17,10 @@ import { deleteRowsByKey, getParentColumns, groupIdsByType } from '@/services/me
 
 type PurgedRecord = RecordKey & { updatedAt: number; deleted: boolean };
 
-function getIdsOfType(keys: readonly RecordKey[], type: RecordType): string[] {
-  return keys.filter((key) => key.type === type).map(({ id }) => id);
+/** A link holds only ids, so its tombstone suffices. A removal would make every device resync. */
+function needsCloudRemoval({ type, deleted }: PurgedRecord): boolean {
+  const isLink = type === 'entryStory' || type === 'entryObstacle';
+  return !(isLink && deleted);
 }
 
 async function selectWithDescendants(
@@ -53,7 +55,7 @@ export async function enqueuePurge(
   for (const [type, ids] of groupIdsByType(deletedRecords)) {
     await enqueueRecords(transaction, type, ids);
   }
-  await insertRows(transaction, cloudPurgeQueue, records, 'ignore');
+  await insertRows(transaction, cloudPurgeQueue, records.filter(needsCloudRemoval), 'ignore');
 }
 
 /**

@@ -5,6 +5,7 @@ import { uniq } from 'es-toolkit';
 import { RECORD_TYPES, type RecordType } from '@/models/records';
 import {
   formatRecordKey,
+  getIdsOfType,
   PARENT_TYPES,
   type ParentType,
   type RecordKey,
@@ -20,7 +21,7 @@ type RecordStateTable = (typeof recordStateTables)[keyof typeof recordStateTable
 export function groupIdsByType(keys: readonly RecordKey[]): [RecordType, string[]][] {
   return RECORD_TYPES.map((type): [RecordType, string[]] => [
     type,
-    uniq(keys.filter((key) => key.type === type).map(({ id }) => id)),
+    uniq(getIdsOfType(keys, type)),
   ]).filter(([, ids]) => ids.length > 0);
 }
 

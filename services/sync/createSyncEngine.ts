@@ -33,7 +33,8 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   let unsubscribeFromTriggers: Unsubscribe | null = null;
   let runningSyncs: Promise<void> | null = null;
   let abortController = new AbortController();
-  let nextRequest: { checksAllPhotos: boolean } | null = null;
+  let isSyncRequested = false;
+  let isPhotoCheckRequested = false;
   let unconfirmedAccountId: string | null = null;
 
   async function refreshStatus(changes: StatusChanges = {}): Promise<void> {
@@ -85,7 +86,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
       ...dependencies,
       signal: abortController.signal,
       checksAllPhotos,
-      isNextSyncRequested: () => nextRequest !== null,
+      isNextSyncRequested: () => isSyncRequested,
       reportProgress: (progress) => status.setState({ state: 'syncing', progress, error: null }),
       reportDownload,
     }).then(handleOutcome, handleFailure);
@@ -93,23 +94,23 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
 
   async function runRequestedSyncs(): Promise<void> {
     await refreshStatus();
-    while (nextRequest) {
-      const { checksAllPhotos } = nextRequest;
-      nextRequest = null;
+    while (isSyncRequested) {
+      const checksAllPhotos = isPhotoCheckRequested;
+      isSyncRequested = false;
+      isPhotoCheckRequested = false;
       const changes = await attemptSync(checksAllPhotos);
-      if (changes.state === 'syncing') addRequest(checksAllPhotos);
+      // Only the check finds the files that a restored backup lacks, so it outlasts a failed sync.
+      if (changes.state !== 'synced') isPhotoCheckRequested ||= checksAllPhotos;
+      if (changes.state === 'syncing') isSyncRequested = true;
       else await refreshStatus({ progress: null, error: null, ...changes });
     }
     runningSyncs = null;
   }
 
-  function addRequest(checksAllPhotos: boolean): void {
-    if (!nextRequest?.checksAllPhotos) nextRequest = { checksAllPhotos };
-  }
-
   /** Syncs run one at a time. Requests made during a sync share the next one. */
   function requestSync({ checksAllPhotos = false } = {}): Promise<void> {
-    addRequest(checksAllPhotos);
+    isSyncRequested = true;
+    isPhotoCheckRequested ||= checksAllPhotos;
     runningSyncs ??= runRequestedSyncs();
     return runningSyncs;
   }
@@ -127,7 +128,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     stop: async () => {
       unsubscribeFromTriggers?.();
       unsubscribeFromTriggers = null;
-      nextRequest = null;
+      isSyncRequested = false;
       retryTimer.cancelRetry();
       abortController.abort();
       await runningSyncs;

@@ -1,6 +1,6 @@
 import { chunk, differenceBy } from 'es-toolkit';
 
-import { formatRecordKey, type RecordKey } from '@/models/recordVersion';
+import { formatRecordKey, getIdsOfType, type RecordKey } from '@/models/recordVersion';
 import { encodeWireRecord, type WireRecord } from '@/models/wireRecord';
 import { cloudPurgeQueue } from '@/services/database/schema/recordState';
 import { readVersions } from '@/services/merge/readVersions';
@@ -9,7 +9,7 @@ import { deleteRowsByKey, selectStoredKeys } from '@/services/merge/recordKeys';
 import { updateCheckpoint } from './checkpoint';
 import { assertNotAborted, type SyncContext } from './syncContext';
 import { dequeuePushedVersions, selectSendableKeys } from './syncQueue';
-import { type PushResult, SyncError } from './syncStore';
+import { isStorageFullError, type PushResult, SyncError } from './syncStore';
 
 /** Large, because a store may spend a request on each call however few records it holds. */
 const RECORDS_PER_PUSH = 2500;
@@ -50,11 +50,31 @@ async function pushQueue(context: SyncContext, pullToken: string): Promise<WireR
   return rejectedRecords;
 }
 
+async function omitRestoredKeys(
+  { database }: SyncContext,
+  keys: RecordKey[],
+): Promise<RecordKey[]> {
+  const restoredKeys = await database.runQuery((session) => selectStoredKeys(session, keys));
+  return keys.filter((key) => !restoredKeys.has(formatRecordKey(key)));
+}
+
+/**
+ * A full cloud refuses tombstones too, so the purged photos' files are removed ahead of them. A
+ * device that still needs such a file uploads it again. Returns false when `keys` has no photo.
+ */
+async function freeCloudStorage(context: SyncContext, keys: RecordKey[]): Promise<boolean> {
+  const photoIds = getIdsOfType(await omitRestoredKeys(context, keys), 'photo');
+  if (photoIds.length === 0) return false;
+
+  assertNotAborted(context);
+  await context.syncStore.deleteAssets(photoIds);
+  return true;
+}
+
 async function purgeCloudContent(context: SyncContext, keys: RecordKey[]): Promise<void> {
   if (keys.length === 0) return;
   const { database, syncStore } = context;
-  const restoredKeys = await database.runQuery((session) => selectStoredKeys(session, keys));
-  const purgedKeys = keys.filter((key) => !restoredKeys.has(formatRecordKey(key)));
+  const purgedKeys = await omitRestoredKeys(context, keys);
 
   assertNotAborted(context);
   if (purgedKeys.length > 0) await syncStore.deleteTombstones(purgedKeys);
@@ -69,7 +89,11 @@ export async function pushChanges(context: SyncContext, pullToken: string): Prom
   const purgeKeys = await context.database.runQuery((session) =>
     session.select().from(cloudPurgeQueue),
   );
-  const rejectedRecords = await pushQueue(context, pullToken);
+  const rejectedRecords = await pushQueue(context, pullToken).catch(async (error: unknown) => {
+    const canRetry = isStorageFullError(error) && (await freeCloudStorage(context, purgeKeys));
+    if (!canRetry) throw error;
+    return pushQueue(context, pullToken);
+  });
   if (!rejectedRecords.some((record) => record.purged)) await purgeCloudContent(context, purgeKeys);
 
   if (rejectedRecords.length > 0) {

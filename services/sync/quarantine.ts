@@ -6,6 +6,7 @@ import { RECORD_TYPES } from '@/models/records';
 import {
   type ContentVersion,
   formatRecordKey,
+  getIdsOfType,
   getParentKeys,
   groupVersionsByKey,
   hasContent,
@@ -24,6 +25,7 @@ import { quarantinedRecords } from '@/services/database/schema/sync';
 import { enqueueRecords } from '@/services/database/writeRecords';
 import { enqueuePurge } from '@/services/deletion/purgeRecords';
 import { mergeVersions } from '@/services/merge/mergeVersions';
+import { readVersions } from '@/services/merge/readVersions';
 
 type QuarantinedRow = typeof quarantinedRecords.$inferSelect & { version: RecordVersion | null };
 
@@ -37,13 +39,15 @@ function matchRows(rows: readonly { payload: string }[]): SQL {
   return isInList(quarantinedRecords.payload, payloads);
 }
 
+/** Queues this device's version of each record in `keys`, if it has one. */
 async function enqueueKeys(
   transaction: Transaction,
   keys: readonly { type: string; id: string }[],
 ): Promise<void> {
   for (const type of RECORD_TYPES) {
-    const ids = keys.filter((key) => key.type === type).map(({ id }) => id);
-    await enqueueRecords(transaction, type, ids);
+    const typedKeys = getIdsOfType(keys, type).map((id) => ({ type, id }));
+    const versions = await readVersions(transaction, typedKeys);
+    await enqueueRecords(transaction, type, getIdsOfType([...versions.values()], type));
   }
 }
 

@@ -13,28 +13,28 @@ import { deleteRowsByKey, getParentColumns } from '@/services/merge/recordKeys';
 
 const getRecordTableName = (type: RecordType): string => getTableName(recordTables[type]);
 
-function buildLiveParentsCondition(type: RecordType): string {
-  const conditions = getParentColumns(type).map(([parentType, column]) => {
-    const parent = getRecordTableName(parentType);
-    return `exists (select 1 from ${parent}
-      where ${parent}.id = ${getRecordTableName(type)}.${column.name}
-        and not ${parent}.deleted and ${buildLiveParentsCondition(parentType)})`;
+/** Returns a query per parent of `type`, for the ids under a deleted parent or ancestor. */
+function buildHiddenIdQueries(type: RecordType): string[] {
+  return getParentColumns(type).map(([parentType, column]) => {
+    const parentIds = [
+      `select id from deletions where type = '${parentType}'`,
+      ...buildHiddenIdQueries(parentType),
+    ].join(' union all ');
+    return `select id from ${getRecordTableName(type)} where ${column.name} in (${parentIds})`;
   });
-  return conditions.join(' and ') || 'true';
 }
-
-const CONTENT_CASES = RECORD_TYPES.map(
-  (type) => `when '${type}' then exists (select 1 from ${getRecordTableName(type)}
-    where id = sync_queue.id and ${buildLiveParentsCondition(type)})`,
-);
 
 // A record under a deleted parent waits for its restoration. One whose cloud copy is unreadable
 // waits for an app update, because a push would overwrite that copy.
-const IS_SENDABLE = sql.raw(`
-  (case sync_queue.type ${CONTENT_CASES.join(' ')} end
-    or exists (select 1 from purged_tombstones where type = sync_queue.type and id = sync_queue.id))
-  and not exists (select 1 from quarantined_records
-    where type = sync_queue.type and id = sync_queue.id and orphaned_at is null and is_in_cloud)`);
+const WAITING_KEYS = [
+  ...RECORD_TYPES.flatMap((type) =>
+    buildHiddenIdQueries(type).map((ids) => `select '${type}' || id from (${ids})`),
+  ),
+  'select type || id from quarantined_records where orphaned_at is null and is_in_cloud',
+].join(' union all ');
+
+// Starts from the deletions, because the queue holds the whole journal while sync is off.
+const IS_SENDABLE = sql.raw(`type || id not in (${WAITING_KEYS})`);
 
 const ALL_KEYS = sql.raw(
   [

@@ -41,6 +41,10 @@ export function isBlockingError(error: unknown): error is SyncError {
   return error.retryAfterMs > 0 || (error.code !== 'refused' && error.code !== 'storageFull');
 }
 
+export function isStorageFullError(error: unknown): boolean {
+  return error instanceof SyncError && error.code === 'storageFull';
+}
+
 export interface PullPage {
   /** Preferably oldest first. Repeated and superseded versions are allowed. */
   records: WireRecord[];
@@ -78,6 +82,8 @@ export interface SyncStore {
   pushRecords: (records: readonly WireRecord[], token: string) => Promise<PushResult>;
   /** Removes the content and photo files of `keys`, never a purged tombstone. It is idempotent. */
   deleteTombstones: (keys: readonly RecordKey[]) => Promise<void>;
+  /** Removes only photo files. It is idempotent, and succeeds when the cloud is full. */
+  deleteAssets: (photoIds: readonly string[]) => Promise<void>;
   /** Does nothing when the cloud already has the photo's file. */
   uploadAsset: (photoId: string, fileUri: string) => Promise<void>;
   /**

@@ -7,7 +7,7 @@ import {
   updatePhotoTransfer,
 } from './photoTransferStates';
 import { assertNotAborted, type SyncContext } from './syncContext';
-import { isBlockingError, SyncError } from './syncStore';
+import { isBlockingError, isStorageFullError } from './syncStore';
 
 const MAX_CONCURRENT_TRANSFERS = 3;
 
@@ -80,9 +80,8 @@ async function runTransfer(context: SyncContext, job: TransferJob): Promise<void
 
 /** Returns `jobs` without those that would fail for the same reason as `error`. */
 function omitPreventedJobs(jobs: TransferJob[], error: unknown): TransferJob[] {
-  const isCloudFull = error instanceof SyncError && error.code === 'storageFull';
   if (isBlockingError(error)) return [];
-  if (isCloudFull) return jobs.filter(({ fileUri }) => fileUri === null);
+  if (isStorageFullError(error)) return jobs.filter(({ fileUri }) => fileUri === null);
   const isDeviceFull = getErrorCode(error) === 'storageFull';
   return isDeviceFull ? jobs.filter(({ fileUri }) => fileUri !== null) : jobs;
 }

@@ -177,6 +177,15 @@ describe('resync', () => {
     expect(await readCloudNotes(cloud)).toEqual(['Oiled the base']);
   });
 
+  test('makes no request for a photo that the cloud still has', async () => {
+    await store.uploadAsset('lamp', buildFileUri('lamp'));
+    await pullAllPages(store);
+    const fetchRecords = jest.spyOn(cloudKit, 'fetchRecords');
+    await store.uploadAsset('lamp', buildFileUri('lamp'));
+
+    expect(fetchRecords).not.toHaveBeenCalled();
+  });
+
   test('is not required for an old deletion on a later page of the first pull', async () => {
     const entries = range(4).map(() => buildEntry());
     await pushRecords(...entries);

@@ -91,6 +91,19 @@ describe('responses', () => {
 
     await expect(store.pullSinceToken(token)).rejects.toMatchObject({ code: 'unreachable' });
   });
+
+  test('does not store a photo whose download is truncated', async () => {
+    const storeFile = jest.fn(async () => undefined);
+    await store.uploadAsset('lamp', buildFileUri('lamp'));
+    await store.pullSinceToken(token);
+    cloud.interceptOnce(
+      ({ url }) => url.searchParams.has('alt'),
+      () => ({ status: 200, body: Buffer.from('la') }),
+    );
+
+    await expect(store.downloadAsset('lamp', storeFile)).rejects.toThrow('2 of 4 bytes');
+    expect(storeFile).not.toHaveBeenCalled();
+  });
 });
 
 describe('authorization', () => {

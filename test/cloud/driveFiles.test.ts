@@ -180,6 +180,13 @@ describe('compaction', () => {
     },
   );
 
+  test('does not fail the push when the storage is too full for the merged file', async () => {
+    await pushSmallFiles();
+    cloud.setStorageFull(true);
+
+    await expect(runCompaction(phone)).resolves.toBeUndefined();
+  });
+
   test('keeps a file that is pushed meanwhile', async () => {
     await pushSmallFiles();
     cloud.interceptOnce(matchRequest('POST'), async () => {
@@ -200,8 +207,8 @@ describe('compaction', () => {
 
 describe('purge', () => {
   const PURGE_STEPS = [
-    ['the first store id', 'POST', 1],
-    ['the replacement file', 'POST', 2],
+    ['the replacement file', 'POST', 1],
+    ['the first store id', 'POST', 2],
     ['the deletion of the content', 'DELETE', 1],
     ['the second store id', 'POST', 3],
     ['the deletion of a store id', 'DELETE', 2],
@@ -239,11 +246,18 @@ describe('purge', () => {
   });
 
   test('requires another resync of a device that resynced before the removal', async () => {
-    await interruptPurge('POST', 2);
+    await interruptPurge('DELETE', 1);
     const page = await pullAllPages(tablet);
     await phone.deleteTombstones([purgedEntry]);
 
     expect((await pullAllPages(tablet, page.token)).isResyncRequired).toBe(true);
+  });
+
+  test('requires no resync when the storage is too full for a replacement file', async () => {
+    cloud.setStorageFull(true);
+    await expect(phone.deleteTombstones([purgedEntry])).rejects.toThrow('storageQuotaExceeded');
+
+    expect((await pullAllPages(tablet, token)).isResyncRequired).toBe(false);
   });
 
   test('removes content that a concurrent compaction copied', async () => {
@@ -319,6 +333,15 @@ describe('resync', () => {
     await tablet.pushRecords([buildEntry()], (await pullAllPages(tablet)).token);
 
     expect((await pullAllPages(phone, token)).isResyncRequired).toBe(true);
+  });
+
+  test('is required once a storage that was too full for a store id has space', async () => {
+    cloud.eraseData();
+    cloud.setStorageFull(true);
+    const page = await pullAllPages(phone);
+    cloud.setStorageFull(false);
+
+    expect((await pullAllPages(phone, page.token)).isResyncRequired).toBe(true);
   });
 
   test('is required for an invalid token', async () => {

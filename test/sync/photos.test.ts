@@ -164,6 +164,20 @@ describe('downloads', () => {
 
     expect(phone.photoStorage.findPhotoUri(photoId, 'full')).toBe(buildFileUri(photoId));
   });
+
+  test('a synced file that left the device is downloaded after an offline launch', async () => {
+    await syncDevices(tablet);
+    await tablet.photoStorage.deletePhoto(photoId);
+    jest.useFakeTimers();
+    tablet.deviceStatus.setState({ isOnline: false });
+    tablet.engine.start();
+    await jest.advanceTimersByTimeAsync(0);
+
+    tablet.deviceStatus.setState({ isOnline: true });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await tablet.photoStorage.listPhotoIds()).toEqual([photoId]);
+  });
 });
 
 describe('a file that the cloud lacks', () => {

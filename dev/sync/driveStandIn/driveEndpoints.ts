@@ -19,6 +19,7 @@ export interface DriveAccount {
   /** While set, listings show these files, as Drive's index does when it lags. */
   staleListing: StoredFile[] | null;
   resumableUploads: Map<string, FileMetadata>;
+  isStorageFull: boolean;
 }
 
 export interface StandInRequest {
@@ -70,6 +71,7 @@ function createFile(
   content: Buffer,
 ): StandInResponse {
   if (metadata.parents?.[0] !== 'appDataFolder') return buildDriveError(403, 'insufficientScopes');
+  if (account.isStorageFull) return buildDriveError(403, 'storageQuotaExceeded');
   const sequence = ++lastSequence;
   const id = `file-${sequence}`;
   account.files.set(id, { ...metadata, id, sequence, content });
@@ -121,6 +123,7 @@ export function handleDriveRequest(
   if (file && method === 'GET' && url.searchParams.get('alt') === 'media') {
     return { status: 200, headers: { 'Content-Type': file.mimeType }, body: file.content };
   }
+  if (file && method === 'GET') return { status: 200, body: { id: file.id } };
   if (file && method === 'DELETE') {
     account.files.delete(file.id);
     return { status: 204 };

@@ -20,7 +20,7 @@ const DEFAULT_HEADERS = {
   'Cache-Control': 'no-store',
   'Access-Control-Allow-Origin': '*',
   'Access-Control-Allow-Methods': 'GET, POST, PUT, DELETE',
-  'Access-Control-Allow-Headers': 'Authorization, Content-Type',
+  'Access-Control-Allow-Headers': 'Authorization, Cache-Control, Content-Type',
   'Access-Control-Expose-Headers': 'Location, Retry-After',
 };
 
@@ -36,7 +36,13 @@ export interface DriveStandIn {
 }
 
 function createAccount(id: string): DriveAccount {
-  return { id, files: new Map(), staleListing: null, resumableUploads: new Map() };
+  return {
+    id,
+    files: new Map(),
+    staleListing: null,
+    resumableUploads: new Map(),
+    isStorageFull: false,
+  };
 }
 
 /** Serves an in-memory Google Drive on the loopback interface. Port 0 selects a free port. */

@@ -16,6 +16,9 @@ export async function uploadPhotoAsset(
   fileUri: string,
 ): Promise<void> {
   const recordName = formatPhotoAssetName(photoId);
+  // A resync would otherwise spend a request on every photo of the journal.
+  if (context.pulledAssetNames.has(recordName)) return;
+
   // CloudKit would reject a duplicate only after receiving its bytes.
   const fetchResult = (await fetchRecords(context, [recordName])).get(recordName);
   if (fetchResult && 'value' in fetchResult) return;

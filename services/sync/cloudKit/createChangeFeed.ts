@@ -73,7 +73,10 @@ export function createChangeFeed(context: CloudKitContext): SyncStore['pullSince
   let deliveredNames: Set<string> | null = null;
 
   return async (token) => {
-    if (token === null) deliveredNames = new Set();
+    if (token === null) {
+      deliveredNames = new Set();
+      context.pulledAssetNames.clear();
+    }
     const changes =
       token === null
         ? await fetchFirstChanges(context.cloudKit)
@@ -83,7 +86,10 @@ export function createChangeFeed(context: CloudKitContext): SyncStore['pullSince
     }
 
     const records = await readModifiedRecords(context, changes);
-    for (const recordName of Object.keys(changes.modifications)) deliveredNames?.add(recordName);
+    for (const recordName of Object.keys(changes.modifications)) {
+      deliveredNames?.add(recordName);
+      if (recordName.startsWith(PHOTO_ASSET_PREFIX)) context.pulledAssetNames.add(recordName);
+    }
     if (!changes.moreComing) deliveredNames = null;
     return { records, token: changes.token, hasMore: changes.moreComing, isResyncRequired: false };
   };

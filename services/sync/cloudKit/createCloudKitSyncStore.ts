@@ -1,4 +1,4 @@
-import { formatRecordKey, type RecordKey } from '@/models/recordVersion';
+import { formatRecordKey, getIdsOfType, type RecordKey } from '@/models/recordVersion';
 import { isPurgeableContent } from '@/services/sync/isPurgeableContent';
 import type { SyncStore } from '@/services/sync/syncStore';
 import type { TransferFiles } from '@/services/sync/transferFiles';
@@ -13,13 +13,20 @@ import { readJournalRecord } from './journalRecords';
 import { pushJournalRecords } from './pushJournalRecords';
 import { deleteRecords, fetchRecords } from './sendBatches';
 
-/** Deletes only records that exist, because each deletion makes every device resync. */
-async function purgeContent(context: CloudKitContext, keys: readonly RecordKey[]): Promise<void> {
-  const assetNames = keys
-    .filter(({ type }) => type === 'photo')
-    .map(({ id }) => formatPhotoAssetName(id));
-  const purgedNames = [...(await fetchRecords(context, assetNames)).keys()];
+// Both functions delete only records that exist, because each deletion makes every device resync.
 
+async function purgePhotoAssets(
+  context: CloudKitContext,
+  photoIds: readonly string[],
+): Promise<void> {
+  const assets = await fetchRecords(context, photoIds.map(formatPhotoAssetName));
+  await deleteRecords(context, [...assets.keys()]);
+}
+
+async function purgeContent(context: CloudKitContext, keys: readonly RecordKey[]): Promise<void> {
+  await purgePhotoAssets(context, getIdsOfType(keys, 'photo'));
+
+  const purgedNames: string[] = [];
   for (const [recordName, result] of await fetchRecords(context, keys.map(formatRecordKey))) {
     const record = await readJournalRecord(context, recordName, unwrapResult(result));
     if (record && isPurgeableContent(record)) purgedNames.push(recordName);
@@ -29,7 +36,12 @@ async function purgeContent(context: CloudKitContext, keys: readonly RecordKey[]
 
 export function createCloudKitSyncStore(cloudKit: CloudKitModule, files: TransferFiles): SyncStore {
   const { assertSameAccount, ...accountCalls } = createCloudKitAccount(cloudKit);
-  const context: CloudKitContext = { cloudKit, files, assertSameAccount };
+  const context: CloudKitContext = {
+    cloudKit,
+    files,
+    assertSameAccount,
+    pulledAssetNames: new Set(),
+  };
 
   return {
     ...accountCalls,
@@ -41,6 +53,7 @@ export function createCloudKitSyncStore(cloudKit: CloudKitModule, files: Transfe
       rejectedRecords: await pushJournalRecords(context, records),
     }),
     deleteTombstones: (keys) => purgeContent(context, keys),
+    deleteAssets: (photoIds) => purgePhotoAssets(context, photoIds),
     uploadAsset: (photoId, fileUri) => uploadPhotoAsset(context, photoId, fileUri),
     downloadAsset: async (photoId, storeFile) =>
       (await downloadAsset(context, formatPhotoAssetName(photoId), 'jpg', storeFile)) !== null,

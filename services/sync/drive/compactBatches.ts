@@ -21,8 +21,10 @@ export async function replaceBatches(
   client: DriveClient,
   sources: readonly Batch[],
   records: readonly WireRecord[],
+  announceRemoval?: () => Promise<void>,
 ): Promise<void> {
   const replacementIds = await uploadBatches(client, records);
+  await announceRemoval?.();
   const sourceIds = sources.map(({ fileId }) => fileId);
   const listedIds = (await listStoreFiles(client)).batchFiles.map(({ id }) => id);
   // If another device deleted a source meanwhile, the replacement may hold content that it purged.

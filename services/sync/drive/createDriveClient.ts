@@ -24,7 +24,8 @@ export interface DriveClient {
   /** Returns the id of the new file. */
   createFile: (name: string, mimeType: MimeType, bytes: Bytes) => Promise<string>;
   /** Returns null when the file does not exist. */
-  downloadFile: (fileId: string) => Promise<Bytes | null>;
+  downloadFile: (file: DriveFile) => Promise<Bytes | null>;
+  hasFile: (fileId: string) => Promise<boolean>;
   /** Skips files that do not exist. */
   deleteFiles: (fileIds: readonly string[]) => Promise<void>;
 }
@@ -72,7 +73,8 @@ export function createDriveClient(
       const query = new URLSearchParams({
         spaces: 'appDataFolder',
         q: `mimeType = '${mimeType}'`,
-        orderBy: 'createdTime',
+        // Files never change, and Google warns that `createdTime` times out on large collections.
+        orderBy: 'modifiedTime',
         pageSize: '1000',
         fields: 'nextPageToken,files(id,name,size)',
       });
@@ -102,12 +104,23 @@ export function createDriveClient(
       const response = await sendRequest({ ...request, isTransfer: true });
       return parseResponse(fileSchema.pick({ id: true }), response).id;
     },
-    downloadFile: async (fileId) => {
-      const url = `${filesUrl}/${fileId}?alt=media`;
+    downloadFile: async ({ id, size }) => {
+      const url = `${filesUrl}/${id}?alt=media`;
       const response = await sendRequest({ method: 'GET', url, isTransfer: true });
       if (response.status === 404) return null;
       assertSuccess(response);
-      return response.body;
+      // On Android, Expo's fetch resolves with the bytes received so far when a connection drops.
+      const { body } = response;
+      if (body.length < size) {
+        throw new SyncError('unreachable', `Received ${body.length} of ${size} bytes of ${id}`);
+      }
+      return body;
+    },
+    hasFile: async (fileId) => {
+      const response = await sendRequest({ method: 'GET', url: `${filesUrl}/${fileId}?fields=id` });
+      if (response.status === 404) return false;
+      assertSuccess(response);
+      return true;
     },
     deleteFiles: async (fileIds) => {
       // One at a time, because Drive sustains only about three writes a second.

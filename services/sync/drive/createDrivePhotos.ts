@@ -1,7 +1,7 @@
 import type { SyncStore } from '@/services/sync/syncStore';
 import type { TransferFiles } from '@/services/sync/transferFiles';
 
-import type { DriveClient } from './createDriveClient';
+import type { DriveClient, DriveFile } from './createDriveClient';
 
 const PHOTO_EXTENSION = '.jpg';
 
@@ -11,20 +11,20 @@ interface DrivePhotos extends Pick<SyncStore, 'uploadAsset' | 'downloadAsset'> {
 }
 
 /** A photo has several files when devices uploaded it concurrently. */
-export async function listPhotoFileIds(client: DriveClient): Promise<Map<string, string[]>> {
-  const fileIdsByPhotoId = new Map<string, string[]>();
-  for (const { id, name } of await client.listFiles('image/jpeg')) {
-    const photoId = name.slice(0, -PHOTO_EXTENSION.length);
-    fileIdsByPhotoId.set(photoId, [...(fileIdsByPhotoId.get(photoId) ?? []), id]);
+export async function listPhotoFiles(client: DriveClient): Promise<Map<string, DriveFile[]>> {
+  const filesByPhotoId = new Map<string, DriveFile[]>();
+  for (const file of await client.listFiles('image/jpeg')) {
+    const photoId = file.name.slice(0, -PHOTO_EXTENSION.length);
+    filesByPhotoId.set(photoId, [...(filesByPhotoId.get(photoId) ?? []), file]);
   }
-  return fileIdsByPhotoId;
+  return filesByPhotoId;
 }
 
 export function createDrivePhotos(client: DriveClient, files: TransferFiles): DrivePhotos {
-  let listing: Promise<Map<string, string[]>> | null = null;
+  let listing: Promise<Map<string, DriveFile[]>> | null = null;
 
-  async function findFileIds(photoId: string): Promise<string[]> {
-    listing ??= listPhotoFileIds(client);
+  async function findDriveFiles(photoId: string): Promise<DriveFile[]> {
+    listing ??= listPhotoFiles(client);
     return (await listing).get(photoId) ?? [];
   }
 
@@ -33,13 +33,13 @@ export function createDrivePhotos(client: DriveClient, files: TransferFiles): Dr
       listing = null;
     },
     uploadAsset: async (photoId, fileUri) => {
-      if ((await findFileIds(photoId)).length > 0) return;
+      if ((await findDriveFiles(photoId)).length > 0) return;
       const bytes = await files.readFile(fileUri);
       await client.createFile(`${photoId}${PHOTO_EXTENSION}`, 'image/jpeg', bytes);
     },
     downloadAsset: async (photoId, storeFile) => {
-      for (const fileId of await findFileIds(photoId)) {
-        const bytes = await client.downloadFile(fileId);
+      for (const driveFile of await findDriveFiles(photoId)) {
+        const bytes = await client.downloadFile(driveFile);
         if (!bytes) continue;
         const uri = await files.writeTemporaryFile(bytes, 'jpg');
         await storeFile(uri).finally(() => files.deleteTemporaryFile(uri));

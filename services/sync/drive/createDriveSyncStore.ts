@@ -7,8 +7,8 @@ import { createDrivePhotos } from './createDrivePhotos';
 import { createDriveSession } from './createDriveSession';
 import type { DriveAuthorization } from './driveAuthorization';
 import { addAppliedIds, pullBatches } from './pullBatches';
-import { purgeContent } from './purgeContent';
-import { listStoreFiles, uploadBatches } from './storeFiles';
+import { purgeContent, purgePhotoFiles } from './purgeContent';
+import { ignoreStorageFullError, listStoreFiles, uploadBatches } from './storeFiles';
 
 interface DriveDependencies {
   /** The origin of the Drive API, without a trailing slash. */
@@ -42,11 +42,12 @@ export function createDriveSyncStore({
     },
     pushRecords: async (records, token) => {
       const fileIds = await uploadBatches(client, records);
-      await compactBatches(compactionCandidates);
+      await compactBatches(compactionCandidates).catch(ignoreStorageFullError);
       compactionCandidates = [];
       return { token: addAppliedIds(token, fileIds), rejectedRecords: [] };
     },
     deleteTombstones: (keys) => purgeContent(client, keys),
+    deleteAssets: (photoIds) => purgePhotoFiles(client, photoIds),
     uploadAsset: photos.uploadAsset,
     downloadAsset: photos.downloadAsset,
   };

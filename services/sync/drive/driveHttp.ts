@@ -43,6 +43,8 @@ export function sendHttpRequest(
 ): Promise<DriveResponse> {
   const headers = {
     Authorization: `Bearer ${accessToken}`,
+    // Android's HTTP cache would otherwise keep notes and photos on disk after their purge.
+    'Cache-Control': 'no-store',
     ...(content && { 'Content-Type': content.mimeType }),
   };
   return runWithTimeout(isTransfer ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS, async (signal) => {

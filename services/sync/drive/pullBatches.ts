@@ -1,4 +1,4 @@
-import { difference, intersection, isSubset } from 'es-toolkit';
+import { compact, difference, intersection, isSubset } from 'es-toolkit';
 import { z } from 'zod';
 
 import { chunkBySize } from '@/services/sync/chunkBySize';
@@ -21,6 +21,7 @@ const MAX_PAGE_FILE_COUNT = 10;
 const positionSchema = z.object({
   /** A new format invalidates the token, so the files that were unreadable are read again. */
   formatVersion: z.literal(BATCH_FORMAT_VERSION),
+  /** Empty while the storage is too full for a store id file. */
   storeIds: z.array(z.string()),
   appliedIds: z.array(z.string()),
   /** Listed but not found during this pull. A stale listing would otherwise repeat them forever. */
@@ -33,7 +34,7 @@ type Position = z.infer<typeof positionSchema>;
 async function createFirstPosition(client: DriveClient, storeIds: string[]): Promise<Position> {
   return {
     formatVersion: BATCH_FORMAT_VERSION,
-    storeIds: storeIds.length > 0 ? storeIds : [await createStoreId(client)],
+    storeIds: storeIds.length > 0 ? storeIds : compact([await createStoreId(client)]),
     appliedIds: [],
     missingIds: [],
   };
@@ -47,6 +48,8 @@ async function resumePosition(
 ): Promise<Position | null> {
   const position = parseJson(positionSchema, token);
   if (!position || !isSubset(position.storeIds, storeIds)) return null;
+  // Removals go unnoticed without a store id, so the device resyncs as soon as it can upload again.
+  if (position.storeIds.length === 0 && (await createStoreId(client))) return null;
 
   // A compaction adds a file. Without a new one, a deleted batch file means a wipe in progress.
   const batchIds = batchFiles.map(({ id }) => id);
@@ -55,7 +58,7 @@ async function resumePosition(
     : position.storeIds;
   // A listing can lag behind a creation, so only a request by id proves that a file is deleted.
   for (const unlistedId of difference(requiredIds, [...storeIds, ...batchIds])) {
-    if ((await client.downloadFile(unlistedId)) === null) return null;
+    if (!(await client.hasFile(unlistedId))) return null;
   }
   return position;
 }

@@ -1,13 +1,12 @@
-import { once } from 'es-toolkit';
-
-import { formatRecordKey, type RecordKey } from '@/models/recordVersion';
+import { formatRecordKey, getIdsOfType, type RecordKey } from '@/models/recordVersion';
 import { isPurgeableContent } from '@/services/sync/isPurgeableContent';
 import { SyncError } from '@/services/sync/syncStore';
 
 import { replaceBatches } from './compactBatches';
 import type { DriveClient } from './createDriveClient';
-import { listPhotoFileIds } from './createDrivePhotos';
-import { createStoreId, downloadBatch, listStoreFiles } from './storeFiles';
+import { listPhotoFiles } from './createDrivePhotos';
+import { runRemoval } from './runRemoval';
+import { downloadBatch, listStoreFiles } from './storeFiles';
 
 const MAX_PASS_COUNT = 6;
 
@@ -15,7 +14,7 @@ const MAX_PASS_COUNT = 6;
 async function purgeBatches(
   client: DriveClient,
   keys: readonly RecordKey[],
-  announceRemoval: () => Promise<unknown>,
+  announceRemoval: () => Promise<void>,
 ): Promise<void> {
   const purgedKeys = new Set(keys.map(formatRecordKey));
   const checkedIds = new Set<string>();
@@ -33,43 +32,36 @@ async function purgeBatches(
       if (keptRecords.length === batch.records.length) {
         checkedIds.add(file.id);
       } else {
-        await announceRemoval();
-        await replaceBatches(client, [batch], keptRecords);
+        await replaceBatches(client, [batch], keptRecords, announceRemoval);
       }
     }
   }
   throw new SyncError('refused', `The batch files still change after ${MAX_PASS_COUNT} passes`);
 }
 
-async function findPhotoFileIds(
+async function deletePhotoFiles(
   client: DriveClient,
-  keys: readonly RecordKey[],
-): Promise<string[]> {
-  const photoKeys = keys.filter(({ type }) => type === 'photo');
-  if (photoKeys.length === 0) return [];
-  const fileIdsByPhotoId = await listPhotoFileIds(client);
-  return photoKeys.flatMap(({ id }) => fileIdsByPhotoId.get(id) ?? []);
+  photoIds: readonly string[],
+  announceRemoval: () => Promise<void>,
+): Promise<void> {
+  if (photoIds.length === 0) return;
+  const filesByPhotoId = await listPhotoFiles(client);
+  const files = photoIds.flatMap((photoId) => filesByPhotoId.get(photoId) ?? []);
+  if (files.length === 0) return;
+  await announceRemoval();
+  await client.deleteFiles(files.map(({ id }) => id));
 }
 
-/**
- * Removes the content and photo files of `keys`, and changes the store ids so that every device
- * resyncs: before the first removal, in case this device never finishes, and after the last, for
- * a device that resynced in between.
- */
-export async function purgeContent(client: DriveClient, keys: readonly RecordKey[]): Promise<void> {
-  const addedStoreIds: string[] = [];
-  const announceRemoval = once(async () => addedStoreIds.push(await createStoreId(client)));
+export function purgePhotoFiles(client: DriveClient, photoIds: readonly string[]): Promise<void> {
+  return runRemoval(client, (announceRemoval) =>
+    deletePhotoFiles(client, photoIds, announceRemoval),
+  );
+}
 
-  // Photos come first, because they free the space that replacement files need.
-  const photoFileIds = await findPhotoFileIds(client, keys);
-  if (photoFileIds.length > 0) await announceRemoval();
-  await client.deleteFiles(photoFileIds);
-  await purgeBatches(client, keys, announceRemoval);
-
-  // A second id also remains from a purge that was interrupted after its last removal.
-  const storeIds = new Set([...(await listStoreFiles(client)).storeIds, ...addedStoreIds]);
-  if (storeIds.size > 1) {
-    await createStoreId(client);
-    await client.deleteFiles([...storeIds]);
-  }
+export function purgeContent(client: DriveClient, keys: readonly RecordKey[]): Promise<void> {
+  return runRemoval(client, async (announceRemoval) => {
+    // Photos come first, because they free the space that replacement files need.
+    await deletePhotoFiles(client, getIdsOfType(keys, 'photo'), announceRemoval);
+    await purgeBatches(client, keys, announceRemoval);
+  });
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { type WireRecord, wireRecordSchema } from '@/models/wireRecord';
 import { chunkBySize, countUtf8Bytes } from '@/services/sync/chunkBySize';
 import { parseJson } from '@/services/sync/parseJson';
-import { SyncError } from '@/services/sync/syncStore';
+import { isStorageFullError } from '@/services/sync/syncStore';
 
 import type { DriveClient, DriveFile } from './createDriveClient';
 
@@ -46,9 +46,15 @@ function createJsonFile(client: DriveClient, name: string, json: string): Promis
   return client.createFile(name, 'application/json', new TextEncoder().encode(json));
 }
 
-/** Drive allows equal names, so this adds an id and replaces none. */
-export function createStoreId(client: DriveClient): Promise<string> {
-  return createJsonFile(client, STORE_ID_FILE_NAME, '{}');
+/** For a write that a sync can do without. */
+export function ignoreStorageFullError(error: unknown): null {
+  if (!isStorageFullError(error)) throw error;
+  return null;
+}
+
+/** Drive allows equal names, so this replaces no id. Returns null when the storage is full. */
+export function createStoreId(client: DriveClient): Promise<string | null> {
+  return createJsonFile(client, STORE_ID_FILE_NAME, '{}').catch(ignoreStorageFullError);
 }
 
 /** Returns the ids of the new files. */
@@ -65,16 +71,10 @@ export async function uploadBatches(
   return fileIds;
 }
 
-export async function downloadBatch(
-  client: DriveClient,
-  { id: fileId, size }: DriveFile,
-): Promise<Batch> {
-  const bytes = await client.downloadFile(fileId);
+export async function downloadBatch(client: DriveClient, file: DriveFile): Promise<Batch> {
+  const fileId = file.id;
+  const bytes = await client.downloadFile(file);
   if (!bytes) return { fileId, state: 'missing', records: [] };
-  // A truncated download must be retried, not skipped as an unreadable file.
-  if (bytes.length < size) {
-    throw new SyncError('unreachable', `Received ${bytes.length} of ${size} bytes of ${fileId}`);
-  }
   const batch = parseJson(batchSchema, new TextDecoder().decode(bytes));
   return { fileId, state: batch ? 'readable' : 'unreadable', records: batch?.records ?? [] };
 }

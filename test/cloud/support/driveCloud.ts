@@ -45,6 +45,7 @@ export async function createDriveCloud(options = {}) {
       };
     },
     eraseData: () => account.files.clear(),
+    setStorageFull: (isFull) => void (account.isStorageFull = isFull),
     close: standIn.close,
   };
 }

@@ -21,6 +21,7 @@ function createFakeCloudKit({ pageSize = 200, maxRecordCount = 400 } = {}) {
   let zone = null;
   let missingZoneCode = 'zoneNotFound';
   let lastChangeTag = 0;
+  let isStorageFull = false;
 
   function findRow(recordName) {
     const row = zone.rows.get(recordName);
@@ -35,6 +36,7 @@ function createFakeCloudKit({ pageSize = 200, maxRecordCount = 400 } = {}) {
 
   function saveRecord(record) {
     const changeTag = findRow(record.recordName)?.changeTag.toString();
+    if (isStorageFull) return buildFailure('quotaExceeded');
     if (countPayloadBytes(record) > MAX_RECORD_BYTES) return buildFailure('limitExceeded');
     if (changeTag === record.systemFields) return writeRow(record);
     return buildFailure(changeTag ? 'serverRecordChanged' : 'unknownItem');
@@ -57,6 +59,7 @@ function createFakeCloudKit({ pageSize = 200, maxRecordCount = 400 } = {}) {
 
   return {
     removeZone,
+    setStorageFull: (isFull) => void (isStorageFull = isFull),
     emitAccountChange: accountChanges.emit,
     addListener: (_eventName, listener) => ({ remove: accountChanges.subscribe(listener) }),
     getAccountStatus: async () => ({ value: 'available' }),
@@ -109,5 +112,6 @@ export function createCloudKitCloud(options = {}) {
     cloudKit,
     createStore: (files = dataUriFiles) => createCloudKitSyncStore(cloudKit, files),
     eraseData: () => void cloudKit.removeZone('userDeletedZone'),
+    setStorageFull: cloudKit.setStorageFull,
   };
 }

@@ -9,6 +9,7 @@ const STORE_CALLS = [
   'pullSinceToken',
   'pushRecords',
   'deleteTombstones',
+  'deleteAssets',
   'uploadAsset',
   'downloadAsset',
 ];

@@ -36,6 +36,7 @@ const readSyncState = (device) => [
 /** Adds a new device, which shows what the cloud holds, and syncs until a round changes nothing. */
 async function syncUntilStable(world) {
   const { devices, cloud } = world;
+  cloud.setStorageFull(false);
   devices.push(await createSimulatedDevice(cloud, devices.length));
   for (const { deviceStatus } of devices) deviceStatus.setState({ isOnline: true });
 

@@ -22,6 +22,7 @@ const DELETION_ACTIONS = [
   'restoreItem',
   'purgeItem',
   'runMaintenance',
+  'setCloudStorage',
   'advanceClock',
   'skewClock',
 ];

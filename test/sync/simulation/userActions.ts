@@ -158,5 +158,6 @@ export const USER_ACTIONS = {
   },
   setConnectivity: ({ device, choice }) =>
     device.deviceStatus.setState({ isOnline: choice % 2 === 0 }),
+  setCloudStorage: ({ world, choice }) => world.cloud.setStorageFull(choice % 3 === 0),
   eraseCloud: ({ world }) => world.cloud.eraseData(),
 };

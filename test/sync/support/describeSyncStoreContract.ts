@@ -227,6 +227,18 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
       expect((await tablet.download(photo.id)).fileUri).toBe(buildFileUri(photo.id));
     });
 
+    test('uploads a file again after another device removed it', async () => {
+      const photo = await uploadPhoto();
+      await tablet.pull();
+      await phone.store.deleteAssets([photo.id]);
+      await tablet.pull();
+      await tablet.pull();
+      await tablet.store.uploadAsset(photo.id, buildFileUri(photo.id));
+
+      const newDevice = await connectClient(cloud);
+      expect((await newDevice.download(photo.id)).isFound).toBe(true);
+    });
+
     test('reports a file that was never uploaded', async () => {
       expect(await tablet.download(buildPhotoVersion().id)).toEqual({
         isFound: false,
@@ -240,6 +252,39 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
 
       const newDevice = await connectClient(cloud);
       expect((await newDevice.download(photo.id)).isFound).toBe(false);
+    });
+
+    describe('when the storage is full', () => {
+      let photo;
+
+      beforeEach(async () => {
+        photo = await uploadPhoto();
+        await tablet.pull();
+        cloud.setStorageFull(true);
+      });
+
+      test('refuses a push', async () => {
+        await expect(phone.push([buildWireEntry()])).rejects.toMatchObject({ code: 'storageFull' });
+      });
+
+      test('deleteAssets removes the file of a photo', async () => {
+        await phone.store.deleteAssets([photo.id]);
+
+        const newDevice = await connectClient(cloud);
+        expect((await newDevice.download(photo.id)).isFound).toBe(false);
+      });
+
+      test('delivers the records after deleteAssets', async () => {
+        await phone.store.deleteAssets([photo.id]);
+
+        expect(await readMergedRecords()).toEqual([photo]);
+      });
+
+      test('requires a resync after deleteAssets', async () => {
+        await phone.store.deleteAssets([photo.id]);
+
+        expect((await tablet.pull()).isResyncRequired).toBe(true);
+      });
     });
   });
 }

@@ -9,6 +9,8 @@ export interface TestCloud {
   /** Returns the store of one more device. */
   createStore: () => SyncStore;
   eraseData: () => void | Promise<void>;
+  /** A full cloud refuses every upload. */
+  setStorageFull: (isFull: boolean) => void;
   close?: () => void | Promise<void>;
 }
 
@@ -16,7 +18,11 @@ export type CloudFactory = () => TestCloud | Promise<TestCloud>;
 
 export function createMemoryCloud(options = {}): TestCloud {
   const store = createMemorySyncStore(options);
-  return { createStore: () => store, eraseData: store.eraseData };
+  return {
+    createStore: () => store,
+    eraseData: store.eraseData,
+    setStorageFull: store.setStorageFull,
+  };
 }
 
 /** Returns a file whose bytes are unique to `photoId`. */
