@@ -14,7 +14,8 @@ export const settingsSchema = z.object({
   proPlan: z.enum(PRO_PLANS).nullable().catch(null),
   proWillRenew: z.boolean().nullable().catch(null),
   proExpiresAt: z.number().nullable().catch(null),
-  hasSummaryConsent: z.boolean().catch(false),
+  /** The AI provider that may receive notes. Any other provider needs a new consent. */
+  consentedProviderName: z.string().nullable().catch(null),
   widgetStoryId: z.string().nullable().catch(null),
 });
 

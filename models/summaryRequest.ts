@@ -26,6 +26,8 @@ export const summaryRequestSchema = z.object({
   targetType: recordSchemas.summary.shape.targetType,
   /** Note texts, oldest first. */
   texts: textsSchema,
+  /** The provider that the user consented to. */
+  providerName: z.string().min(1),
   proof: storeProofSchema,
 });
 

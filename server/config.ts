@@ -49,6 +49,7 @@ const configSchema = z
     PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
     TRUSTED_PROXIES: listSchema.default([]),
 
+    SUMMARY_PROVIDER_NAME: z.string().trim().min(1),
     MODEL_BASE_URL: z
       .url({ protocol: /^https?$/, abort: true })
       .refine(isConfidentialUrl, 'Must use HTTPS, except on loopback'),

@@ -56,9 +56,16 @@ export async function createServer(
   }));
 
   server.post(SUMMARY_PATH, async (request): Promise<SummaryResponse> => {
-    const { targetType, texts, proof } = parseSummaryRequest(request.body);
-    quota.consumeRequest(await verifyProof(proof));
-    return { text: await modelClient.generateText(targetType, texts), generatedAt: Date.now() };
+    const { targetType, texts, providerName, proof } = parseSummaryRequest(request.body);
+    // An installed build keeps naming the previous provider after the operator changes it.
+    if (providerName !== config.SUMMARY_PROVIDER_NAME) {
+      throw new HttpError(409, 'providerName differs from SUMMARY_PROVIDER_NAME');
+    }
+    const subscription = await verifyProof(proof);
+    const text = await quota.runModelCall(subscription, () =>
+      modelClient.generateText(targetType, texts),
+    );
+    return { text, generatedAt: Date.now() };
   });
 
   return server;

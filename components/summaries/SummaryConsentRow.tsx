@@ -8,6 +8,7 @@ import { showToast } from '@/hooks/toastStore';
 import { useProGate } from '@/hooks/useProGate';
 import { useServices } from '@/hooks/useServices';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { hasSummaryConsent } from '@/services/summaries/summaryService';
 
 import { ConsentTerms } from './ConsentTerms';
 
@@ -15,29 +16,30 @@ import { ConsentTerms } from './ConsentTerms';
 export function SummaryConsentRow(): ReactNode {
   const { t } = useTranslation();
   const { summaryService } = useServices();
-  const hasConsent = useSettings((settings) => settings.hasSummaryConsent);
+  const hasConsent = useSettings((settings) => hasSummaryConsent(settings, summaryService));
   const updateSettings = useUpdateSettings();
   const { isLocked, runOrUpgrade } = useProGate({ type: 'generateSummary' });
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = (): void => setIsOpen(true);
   const closeSheet = (): void => setIsOpen(false);
 
+  const rowProps = { icon: 'sparkles-outline', title: t('summaries.settings.title') } as const;
+  if (!summaryService) {
+    return <ListRow {...rowProps} subtitle={t('summaries.notConfigured.title')} />;
+  }
+  const { providerName } = summaryService;
+
   function giveConsent(): void {
-    updateSettings({ hasSummaryConsent: true });
+    updateSettings({ consentedProviderName: providerName });
     closeSheet();
   }
 
   function withdrawConsent(): void {
-    updateSettings({ hasSummaryConsent: false });
+    updateSettings({ consentedProviderName: null });
     showToast({ message: t('summaries.settings.withdrawn') });
     closeSheet();
   }
 
-  const rowProps = { icon: 'sparkles-outline', title: t('summaries.settings.title') } as const;
-  if (!summaryService)
-    return <ListRow {...rowProps} subtitle={t('summaries.notConfigured.title')} />;
-
-  const { providerName } = summaryService;
   return (
     <>
       {/* Withdrawal stays available after Pro lapses. */}

@@ -43,7 +43,7 @@ export function SummaryFlow({
       <ConsentTerms title={t('summaries.consent.title')} providerName={providerName}>
         <Button
           label={t('summaries.consent.allowAndSummarize')}
-          onPress={() => updateSettings({ hasSummaryConsent: true })}
+          onPress={() => updateSettings({ consentedProviderName: providerName })}
         />
         <Button variant="text" label={t('summaries.consent.decline')} onPress={handleCancel} />
       </ConsentTerms>

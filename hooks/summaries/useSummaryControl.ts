@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProGate } from '@/hooks/useProGate';
+import { useServices } from '@/hooks/useServices';
 
 interface SummaryControl {
   isLocked: boolean;
@@ -13,13 +14,17 @@ interface SummaryControl {
 /** Connects a button to its SummarySheet, by way of Upgrade on the free tier. */
 export function useSummaryControl(): SummaryControl {
   const { t } = useTranslation();
-  const { isLocked, runOrUpgrade } = useProGate({ type: 'generateSummary' });
+  const { summaryService } = useServices();
+  const gate = useProGate({ type: 'generateSummary' });
+  // In a build without a server, a purchase would unlock nothing.
+  const isLocked = gate.isLocked && summaryService !== null;
   const [isOpen, setIsOpen] = useState(false);
+  const openSheet = (): void => setIsOpen(true);
   const label = t('summaries.title');
   return {
     isLocked,
     accessibilityLabel: isLocked ? t('common.proLabel', { label }) : label,
-    openSheet: () => runOrUpgrade(() => setIsOpen(true)),
+    openSheet: isLocked ? () => gate.runOrUpgrade(openSheet) : openSheet,
     sheetProps: { isOpen, onClose: () => setIsOpen(false) },
   };
 }

@@ -9,6 +9,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { i18n } from '@/locales/i18n';
 import type { SummaryTarget } from '@/models/summary';
 import { generateSummary } from '@/services/summaries/generateSummary';
+import { hasSummaryConsent } from '@/services/summaries/summaryService';
 
 interface SummaryRequestState {
   status: 'idle' | 'awaitingConsent' | 'pending';
@@ -32,7 +33,9 @@ export function useSummaryRequest(
 ): SummaryRequestState {
   const services = useServices();
   const queryClient = useQueryClient();
-  const hasConsent = useSettings((settings) => settings.hasSummaryConsent);
+  const hasConsent = useSettings((settings) =>
+    hasSummaryConsent(settings, services.summaryService),
+  );
   const isOnline = useDeviceState((state) => state.isOnline);
   // Consent would be of no use offline. generateSummary then rejects at once, and sends nothing.
   const asksForConsent = !hasConsent && isOnline;

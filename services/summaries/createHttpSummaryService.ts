@@ -23,7 +23,7 @@ export function createHttpSummaryService(
       const entitlement = await purchaseService.getEntitlement();
       if (!entitlement) throw new Error('The store reports no active subscription');
 
-      const request: SummaryRequest = { targetType, texts, proof: entitlement.proof };
+      const request: SummaryRequest = { targetType, texts, providerName, proof: entitlement.proof };
       const response = await fetch(`${trimEnd(url, '/')}${SUMMARY_PATH}`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },

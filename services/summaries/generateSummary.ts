@@ -4,6 +4,7 @@ import { createSyncFields, updateRecord, writeRecords } from '@/services/databas
 import type { Services } from '@/services/services';
 
 import { selectLatestSummary, selectSummarySource } from './summaryQueries';
+import { hasSummaryConsent } from './summaryService';
 
 type SummaryDependencies = Pick<Services, 'database' | 'settingsStore' | 'summaryService'>;
 
@@ -18,8 +19,10 @@ export async function generateSummary(
 
   const settings = settingsStore.getSettings();
   assertActionAllowed(settings, { type: 'generateSummary' });
-  if (!settings.hasSummaryConsent) throw new Error('Sending notes requires hasSummaryConsent');
   if (!summaryService) throw new Error('This build has no summaryService');
+  if (!hasSummaryConsent(settings, summaryService)) {
+    throw new Error(`consentedProviderName is not "${summaryService.providerName}"`);
+  }
   if (source.texts.length === 0) throw new Error(`targetId ${targetId} has no note text`);
 
   const response = await summaryService.summarizeTexts(targetType, source.texts, signal);

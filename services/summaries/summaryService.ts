@@ -1,3 +1,4 @@
+import type { Settings } from '@/models/settings';
 import type { SummaryResponse, SummaryTargetType } from '@/models/summaryRequest';
 
 export interface SummaryService {
@@ -9,6 +10,10 @@ export interface SummaryService {
     texts: string[],
     signal: AbortSignal,
   ) => Promise<SummaryResponse>;
+}
+
+export function hasSummaryConsent(settings: Settings, service: SummaryService | null): boolean {
+  return service !== null && settings.consentedProviderName === service.providerName;
 }
 
 /** A refusal that an immediate retry cannot overcome. */

@@ -4,18 +4,19 @@ import { SummaryRateLimitError } from '@/services/summaries/summaryService';
 import { buildEntitlement } from '@/test/support/fakes/fakePurchaseService';
 
 import { buildAppStoreProof, getTimestampInDays } from './support/appStoreProofs';
-import { MODEL_TEXT, NOTE_TEXTS, startTestServer } from './support/startTestServer';
+import { MODEL_TEXT, NOTE_TEXTS, PROVIDER_NAME, startTestServer } from './support/startTestServer';
 
 /** Calls the server at `url` through the app's client. */
 function requestSummary(url, options = {}) {
   const {
     texts = NOTE_TEXTS,
+    providerName = PROVIDER_NAME,
     proof = buildAppStoreProof(),
     entitlement = buildEntitlement({ proof }),
     signal = new AbortController().signal,
   } = options;
   const client = createHttpSummaryService(
-    { url, providerName: 'Test AI' },
+    { url, providerName },
     { getEntitlement: async () => entitlement },
   );
   return client.summarizeTexts('project', texts, signal);
@@ -69,6 +70,7 @@ test.each([
   ],
   ['malformed texts', 400, { texts: [{ note: 'Sanded' }] }],
   ['no texts', 400, { texts: [] }],
+  ['consent to another provider', 409, { providerName: 'Previous AI' }],
   ['no proof', 401, { proof: null }],
   ['an unsigned proof', 401, { proof: { store: 'appStore', signedTransaction: 'unsigned' } }],
   [

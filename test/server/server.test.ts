@@ -1,7 +1,14 @@
+import { omit } from 'es-toolkit';
+
 import { loadConfig } from '@/server/config';
 import { createDailyQuota } from '@/server/dailyQuota';
 
-import { buildCompletion, buildVariables, startTestServer } from './support/startTestServer';
+import {
+  buildCompletion,
+  buildVariables,
+  MODEL_TEXT,
+  startTestServer,
+} from './support/startTestServer';
 
 describe('routes', () => {
   test('reports its health without a rate limit', async () => {
@@ -88,6 +95,7 @@ describe('configuration', () => {
     ['MODEL_BASE_URL', 'model.example'],
     ['MODEL_BASE_URL', 'http://model.example/v1'],
     ['MODEL_API_KEY', ''],
+    ['SUMMARY_PROVIDER_NAME', undefined],
     ['APP_STORE_APP_ID', undefined],
     ['APP_STORE_ROOT_CERTIFICATES', 'missing.cer'],
     ['PLAY_SERVICE_ACCOUNT', 'package.json'],
@@ -97,37 +105,82 @@ describe('configuration', () => {
   });
 
   test('requires at least one store', () => {
-    const { MODEL_BASE_URL, MODEL_NAME, MODEL_API_KEY } = VALID_VARIABLES;
+    const variables = omit(VALID_VARIABLES, [
+      'APP_STORE_APP_ID',
+      'APP_STORE_ROOT_CERTIFICATES',
+      'PLAY_SERVICE_ACCOUNT',
+    ]);
 
-    expect(() => loadConfig({ MODEL_BASE_URL, MODEL_NAME, MODEL_API_KEY })).toThrow('or both');
+    expect(() => loadConfig(variables)).toThrow('or both');
   });
 });
 
 describe('daily quota', () => {
-  const config = loadConfig({
-    ...VALID_VARIABLES,
-    SUBSCRIPTION_LIMIT_PER_DAY: '1',
-    GLOBAL_LIMIT_PER_DAY: '2',
-  });
   const subscription = { id: 'first', isTest: false };
+  const otherSubscription = { id: 'second', isTest: false };
+  const returnText = () => Promise.resolve(MODEL_TEXT);
+
+  function createQuota(variables = {}) {
+    return createDailyQuota(
+      loadConfig({ ...VALID_VARIABLES, SUBSCRIPTION_LIMIT_PER_DAY: '1', ...variables }),
+    );
+  }
+
+  async function runFailingCall(quota) {
+    const call = quota.runModelCall(subscription, () => Promise.reject(new Error('Model outage')));
+    await expect(call).rejects.toThrow('Model outage');
+  }
 
   afterEach(() => jest.useRealTimers());
 
-  test('leaves the global quota to others when one subscription is refused', () => {
-    const quota = createDailyQuota(config);
-    quota.consumeRequest(subscription);
+  test('leaves the global quota to others when one subscription is refused', async () => {
+    const quota = createQuota({ GLOBAL_LIMIT_PER_DAY: '2' });
+    await quota.runModelCall(subscription, returnText);
 
-    expect(() => quota.consumeRequest(subscription)).toThrow('daily limit of 1');
-    expect(() => quota.consumeRequest({ ...subscription, id: 'second' })).not.toThrow();
+    await expect(quota.runModelCall(subscription, returnText)).rejects.toThrow('daily limit of 1');
+
+    expect(await quota.runModelCall(otherSubscription, returnText)).toBe(MODEL_TEXT);
   });
 
-  test('resets at midnight UTC', () => {
+  test('counts a call that is still in progress', async () => {
+    const quota = createQuota();
+
+    void quota.runModelCall(subscription, returnText);
+
+    await expect(quota.runModelCall(subscription, returnText)).rejects.toThrow('daily limit of 1');
+  });
+
+  test('does not count a failed call as a summary', async () => {
+    const quota = createQuota();
+
+    await runFailingCall(quota);
+
+    expect(await quota.runModelCall(subscription, returnText)).toBe(MODEL_TEXT);
+  });
+
+  test('counts a failed call against the global limit', async () => {
+    const quota = createQuota({ GLOBAL_LIMIT_PER_DAY: '1' });
+
+    await runFailingCall(quota);
+
+    await expect(quota.runModelCall(otherSubscription, returnText)).rejects.toThrow('The server');
+  });
+
+  test('refuses a subscription after three failed calls for each allowed summary', async () => {
+    const quota = createQuota();
+
+    for (let index = 0; index < 3; index += 1) await runFailingCall(quota);
+
+    await expect(quota.runModelCall(subscription, returnText)).rejects.toThrow('3 model calls');
+  });
+
+  test('resets at midnight UTC', async () => {
     jest.useFakeTimers({ now: new Date('2026-03-01T23:59:00Z') });
-    const quota = createDailyQuota(config);
-    quota.consumeRequest(subscription);
+    const quota = createQuota();
+    await quota.runModelCall(subscription, returnText);
 
     jest.setSystemTime(new Date('2026-03-02T00:00:00Z'));
 
-    expect(() => quota.consumeRequest(subscription)).not.toThrow();
+    expect(await quota.runModelCall(subscription, returnText)).toBe(MODEL_TEXT);
   });
 });

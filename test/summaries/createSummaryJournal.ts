@@ -4,8 +4,9 @@ import { insertEntry, insertProject, insertStory } from '@/test/support/journalB
 /** A Pro device with one project, whose story "Wiring" has the only entry. */
 export async function createSummaryJournal({ hasSummaryConsent = true, isPro = true } = {}) {
   const services = await createProTestServices();
-  const { database, settingsStore } = services;
-  await settingsStore.updateSettings({ hasSummaryConsent, isPro });
+  const { database, settingsStore, summaryService } = services;
+  const consentedProviderName = hasSummaryConsent ? summaryService.providerName : null;
+  await settingsStore.updateSettings({ consentedProviderName, isPro });
   const { id: projectId } = await insertProject(database);
   const { id: storyId } = await insertStory(database, { projectId });
   const entry = await insertEntry(database, {

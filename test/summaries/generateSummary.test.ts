@@ -64,8 +64,13 @@ test('sends nothing when the only note is deleted', async () => {
   expect(services.summaryService.summarizeTexts).not.toHaveBeenCalled();
 });
 
-test.each(['isPro', 'hasSummaryConsent'])('sends nothing without %s', async (settingName) => {
-  const { services, projectId } = await createSummaryJournal({ [settingName]: false });
+test.each([
+  ['isPro', false],
+  ['consentedProviderName', null],
+  ['consentedProviderName', 'Previous AI'],
+])('sends nothing when %s is %p', async (settingName, value) => {
+  const { services, projectId } = await createSummaryJournal();
+  await services.settingsStore.updateSettings({ [settingName]: value });
 
   await expect(generateSummary(services, { projectId }, signal)).rejects.toThrow(settingName);
 

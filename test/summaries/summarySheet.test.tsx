@@ -33,6 +33,15 @@ test('names the provider and sends nothing before consent', async () => {
   expect(services.summaryService.summarizeTexts).not.toHaveBeenCalled();
 });
 
+test('asks for consent again after the provider changes', async () => {
+  const { services, storyId } = await createSummaryJournal();
+  services.summaryService.providerName = 'Other AI';
+
+  await openSheet(services, storyId);
+
+  expect(screen.getByText(/through our server to Other AI/)).toBeOnTheScreen();
+});
+
 test('shows the summary with its time after consent', async () => {
   const { services, storyId } = await createSummaryJournal({ hasSummaryConsent: false });
   await openSheet(services, storyId);
@@ -98,8 +107,8 @@ test('has nothing to summarize when the entries hold only photos', async () => {
   expect(screen.getByText('Nothing to summarise yet')).toBeOnTheScreen();
 });
 
-test('explains a build without a server', async () => {
-  const { services, storyId } = await createSummaryJournal({ hasSummaryConsent: false });
+test('explains a build without a server instead of opening Upgrade', async () => {
+  const { services, storyId } = await createSummaryJournal({ isPro: false });
 
   await openSheet({ ...services, summaryService: null }, storyId);
 
@@ -121,5 +130,5 @@ test('withdraws consent in Settings, even after Pro lapses', async () => {
 
   await pressButton('Withdraw consent');
 
-  expect(services.settingsStore.getSettings().hasSummaryConsent).toBe(false);
+  expect(services.settingsStore.getSettings().consentedProviderName).toBeNull();
 });

@@ -10,6 +10,7 @@ import { createServer } from '@/server/createServer';
 import { buildAppStoreProof, TRUSTED_CHAIN } from './appStoreProofs';
 import { startStandIn } from './startStandIn';
 
+export const PROVIDER_NAME = 'Test AI';
 export const MODEL_TEXT = 'You sanded the base, then oiled it.';
 export const NOTE_TEXTS = ['Sanded the base', 'First coat of oil'];
 export const GOOGLE_ACCESS_TOKEN = 'test-access-token';
@@ -35,6 +36,7 @@ const serviceAccount = {
 
 export function buildVariables(modelBaseUrl) {
   return {
+    SUMMARY_PROVIDER_NAME: PROVIDER_NAME,
     MODEL_BASE_URL: modelBaseUrl,
     MODEL_NAME: 'test-model',
     MODEL_API_KEY: 'test-api-key',
@@ -85,7 +87,12 @@ export async function startTestServer({
 
   /** Posts a valid request with `fields` overridden. */
   function postRequest(fields = {}, headers = {}) {
-    const request = { targetType: 'project', texts: NOTE_TEXTS, proof: buildAppStoreProof() };
+    const request = {
+      targetType: 'project',
+      texts: NOTE_TEXTS,
+      providerName: PROVIDER_NAME,
+      proof: buildAppStoreProof(),
+    };
     return postBody(JSON.stringify({ ...request, ...fields }), headers);
   }
 
