@@ -4,6 +4,7 @@ import { DELETION_RETENTION_MS } from '@/models/recentlyDeleted';
 import type { Database } from '@/services/database/database';
 import { deletions } from '@/services/database/schema/recordState';
 import type { Services } from '@/services/services';
+import { purgeOrphanedSummaries } from '@/services/summaries/purgeOrphanedSummaries';
 
 import { purgeRecords } from './purgeRecords';
 import { selectUnreferencedPhotoIds } from './selectUnreferencedPhotoIds';
@@ -17,6 +18,7 @@ function purgeExpiredRecords(database: Database): Promise<void> {
       .from(deletions)
       .where(lte(deletions.learnedAt, Date.now() - DELETION_RETENTION_MS));
     await purgeRecords(transaction, expiredDeletions);
+    await purgeOrphanedSummaries(transaction);
   });
 }
 
