@@ -1,4 +1,10 @@
-import { type Entitlement, type Offer, PRO_PLANS, type ProPlan } from '@/models/purchases';
+import {
+  type Entitlement,
+  type Offer,
+  type Period,
+  PRO_PLANS,
+  type ProPlan,
+} from '@/models/purchases';
 import { APP_STORE_URLS } from '@/platform/purchases/storeUrls';
 import type { DeviceStatus } from '@/services/deviceStatus';
 import type { PurchaseService } from '@/services/purchases/purchaseService';
@@ -11,6 +17,8 @@ import { type ScenarioName, SCENARIOS } from './scenarios';
 
 const NORMAL_LATENCY_MS = 300;
 const SLOW_LATENCY_MS = 8000;
+
+const FREE_TRIAL: Period = { unit: 'week', count: 2 };
 
 const OFFERS: Offer[] = [
   { plan: 'yearly', displayPrice: '$24.99', price: 24.99, currencyCode: 'USD', freeTrial: null },
@@ -60,7 +68,8 @@ export function createDevPurchaseService(
     getEntitlement,
     getOffers: async () => {
       await simulateRequest();
-      return OFFERS;
+      const freeTrial = devOptions.getState().store === 'freeTrial' ? FREE_TRIAL : null;
+      return OFFERS.map((offer) => (offer.plan === 'yearly' ? { ...offer, freeTrial } : offer));
     },
     buyOffer: async (plan) => {
       await simulateRequest();

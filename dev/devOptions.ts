@@ -8,7 +8,7 @@ export const DEV_OPTION_VALUES = {
   photoPermission: ['granted', 'denied'],
   database: ['working', 'failing'],
   disk: ['working', 'slow', 'full'],
-  store: ['working', 'slow', 'failing', 'pending', 'cancelled', 'lapsed'],
+  store: ['working', 'slow', 'failing', 'pending', 'cancelled', 'lapsed', 'freeTrial'],
   summary: ['working', 'slow', 'failing', 'rateLimited', 'unconfigured'],
   cloud: [
     'available',

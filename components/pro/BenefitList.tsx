@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { fonts, spacing } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
 
 const BENEFITS = [
   { name: 'projects', icon: 'albums-outline' },
@@ -17,9 +18,11 @@ const BENEFITS = [
 ] as const;
 
 export function BenefitList({ isUnlocked = false }: { isUnlocked?: boolean }): ReactNode {
+  const { summaryService } = useServices();
+  const benefits = summaryService ? BENEFITS : BENEFITS.filter(({ name }) => name !== 'summaries');
   return (
     <Card style={[styles.card, isUnlocked && styles.unlockedCard]}>
-      {BENEFITS.map(({ name, icon }) => (
+      {benefits.map(({ name, icon }) => (
         <View key={name} style={styles.row}>
           <Icon name={icon} color="accent" />
           <AppText color="textSecondary" style={styles.text}>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
-import { sizes, spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { openStorePage } from '@/hooks/pro/openStorePage';
 import { useServices } from '@/hooks/useServices';
 import { paths } from '@/utils/routes';
@@ -20,13 +20,28 @@ function LegalLink({ label, onPress }: { label: string; onPress: () => void }): 
   );
 }
 
-export function LegalNotice({ renewalTerms }: { renewalTerms: string }): ReactNode {
+/** Belongs in the footer at every size, so that Buy is never visible without it. */
+export function RenewalTerms({ text }: { text: string }): ReactNode {
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={styles.terms}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+export function LegalNotice(): ReactNode {
   const { t } = useTranslation();
   const { termsUrl } = useServices().purchaseService;
   return (
     <View>
-      <AppText variant="caption" color="textSecondary" align="center" style={styles.terms}>
-        {renewalTerms}
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('pro.freeTier')}
       </AppText>
       <View style={styles.links}>
         <LegalLink label={t('pro.termsOfUse')} onPress={() => openStorePage(termsUrl)} />
@@ -37,7 +52,7 @@ export function LegalNotice({ renewalTerms }: { renewalTerms: string }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  terms: { maxWidth: 350, alignSelf: 'center' },
+  terms: { maxWidth: 330, alignSelf: 'center' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
   linkLabel: { textDecorationLine: 'underline' },

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,8 @@ import { playHaptic } from '@/hooks/playHaptic';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useFormatter } from '@/hooks/useFormatter';
 import { calculateMonthlyPrice, type Offer } from '@/models/purchases';
+
+import { describeFreeTrial } from './describeOffer';
 
 export const OFFER_CARD_HEIGHT = 94;
 
@@ -32,8 +35,10 @@ export function OfferCard({
   const { t } = useTranslation();
   const { formatCurrency } = useFormatter();
   const styles = useStyles();
-  const { plan, displayPrice, currencyCode } = offer;
+  const { plan, displayPrice, currencyCode, freeTrial } = offer;
   const name = t(`pro.plans.${plan}.name`);
+  const price = t(`pro.plans.${plan}.price`, { price: displayPrice });
+  const trial = freeTrial && t('pro.afterTrial', { trial: describeFreeTrial(freeTrial) });
   const hasSaving = savingPercent > 0;
   const detail = hasSaving
     ? t('pro.saving', {
@@ -45,7 +50,7 @@ export function OfferCard({
   return (
     <AppPressable
       role="radio"
-      aria-label={[name, t(`pro.plans.${plan}.price`, { price: displayPrice }), detail].join(', ')}
+      aria-label={compact([name, price, trial, detail]).join(', ')}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => {
@@ -66,6 +71,7 @@ export function OfferCard({
           {t(`pro.plans.${plan}.period`)}
         </AppText>
       </View>
+      {trial ? <AppText variant="captionMedium">{trial}</AppText> : null}
       <AppText variant="caption" color={hasSaving ? 'accent' : 'textTertiary'}>
         {detail}
       </AppText>

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useIsCompactUpgrade } from '@/hooks/pro/useIsCompactUpgrade';
@@ -11,7 +12,7 @@ import type { StoreRequest } from '@/services/purchases/entitlement';
 
 import { BenefitList } from './BenefitList';
 import { describeOffer } from './describeOffer';
-import { LegalNotice } from './LegalNotice';
+import { LegalNotice, RenewalTerms } from './LegalNotice';
 import { OfferPicker } from './OfferPicker';
 import { OffersPlaceholder } from './OffersPlaceholder';
 import { OutcomeNotice } from './OutcomeNotice';
@@ -58,7 +59,10 @@ export function UpgradeOffer(): ReactNode {
             disabled={!selectedOffer && !isBusy}
             onPress={() => selectedOffer && startRequest({ type: 'buy', plan: selectedOffer.plan })}
           />
-          {!isCompact && <LegalNotice renewalTerms={renewalTerms} />}
+          <View>
+            <RenewalTerms text={renewalTerms} />
+            {!isCompact && <LegalNotice />}
+          </View>
         </>
       }
     >
@@ -77,7 +81,7 @@ export function UpgradeOffer(): ReactNode {
       {isCompact && (
         <>
           <BenefitList />
-          <LegalNotice renewalTerms={renewalTerms} />
+          <LegalNotice />
         </>
       )}
     </UpgradeLayout>

@@ -1,9 +1,13 @@
 import { i18n } from '@/locales/i18n';
-import type { Offer } from '@/models/purchases';
+import type { Offer, Period } from '@/models/purchases';
 
 interface OfferDescription {
   buyLabel: string;
   renewalTerms: string;
+}
+
+export function describeFreeTrial({ unit, count }: Period): string {
+  return i18n.t(`pro.freeTrial.${unit}`, { count });
 }
 
 /** `offer` is undefined until the store has supplied its prices. */
@@ -20,7 +24,7 @@ export function describeOffer(offer: Offer | undefined): OfferDescription {
     };
   }
 
-  const trial = t(`pro.freeTrial.${freeTrial.unit}`, { count: freeTrial.count });
+  const trial = describeFreeTrial(freeTrial);
   return {
     buyLabel: t('pro.buyTrial', { trial, price }),
     renewalTerms: t('pro.terms.trial', { trial, price }),

@@ -40,7 +40,12 @@ test('Upgrade states', async ({ page }) => {
   await setDevOptions(page, { network: 'offline' });
   await captureState(page, 'offline', 'You’re offline');
 
-  await setDevOptions(page, { network: 'online', store: 'pending' });
+  await setDevOptions(page, { network: 'online', store: 'freeTrial' });
+  await page.getByText('Billed each month').waitFor();
+  await captureVariants(page, 'pro/free-trial');
+
+  await setDevOptions(page, { store: 'pending' });
+  await page.getByRole('radio', { name: /^Monthly/ }).click();
   await pressButton(page, /^Buy Pro ·/);
   await captureState(page, 'pending', 'waiting for approval');
 

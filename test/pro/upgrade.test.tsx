@@ -39,6 +39,16 @@ describe('the offers', () => {
     expect(screen.getByText(/^2 weeks free, then renews at \$24.99 a year/)).toBeOnTheScreen();
   });
 
+  test('show the free trial of a plan that is not selected', async () => {
+    const [yearlyOffer, monthlyOffer] = FAKE_OFFERS;
+    const freeTrial = { unit: 'day', count: 3 };
+    purchaseService.getOffers.mockResolvedValue([yearlyOffer, { ...monthlyOffer, freeTrial }]);
+
+    await renderUpgrade();
+
+    expect(screen.getByRole('radio', { name: /a month, after 3 days free/ })).not.toBeChecked();
+  });
+
   test('load on Retry after a failure', async () => {
     purchaseService.getOffers.mockRejectedValueOnce(new Error('Store unavailable'));
     await renderUpgrade();
@@ -125,6 +135,20 @@ test('Restore says when the account has no plan', async () => {
   await pressButton('Restore');
 
   expect(screen.getByText('This store account has no Pro plan to restore.')).toBeOnTheScreen();
+});
+
+test('lists AI summaries as a benefit', async () => {
+  await renderUpgrade();
+
+  expect(screen.getByText('AI summaries')).toBeOnTheScreen();
+});
+
+test('omits AI summaries in a build without a summary server', async () => {
+  services.summaryService = null;
+
+  await renderUpgrade();
+
+  expect(screen.queryByText('AI summaries')).toBeNull();
 });
 
 test('shows the locked theme that opened it', async () => {
