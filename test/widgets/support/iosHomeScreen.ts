@@ -8,7 +8,7 @@ import { once } from 'es-toolkit';
 const mockWidgets = new Map();
 
 jest.mock('expo-widgets', () => ({
-  widgetsDirectory: require('expo-file-system').Paths.document.uri + 'appGroup/',
+  widgetsDirectory: `${jest.requireActual('expo-file-system').Paths.document.uri}appGroup/`,
   createWidget: (name, layout) => ({
     updateTimeline: (timeline) => mockWidgets.set(name, { layout, timeline }),
   }),
