@@ -46,3 +46,8 @@ export function normalizeSearchText(text: string): string {
 export function getSearchTerms(text: string): string[] {
   return uniq(normalizeSearchText(text).split(/\s+/).filter(Boolean));
 }
+
+/** Returns the text that a search scans. No term spans two words, so each word is stored once. */
+export function createSearchText(bodyPlain: string): string {
+  return getSearchTerms(bodyPlain).join(' ');
+}

@@ -69,7 +69,7 @@ export const SearchResultRow = memo(function SearchResultRow({
               </AppText>
             </>
           )}
-          <AppText variant="caption" color="textTertiary">
+          <AppText variant="caption" color="textTertiary" style={styles.date}>
             {firstStory ? `· ${date}` : date}
           </AppText>
         </View>
@@ -90,4 +90,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 2 },
   storyNames: { flexShrink: 1, marginLeft: 2 },
+  date: { flexShrink: 0, maxWidth: '85%' },
 });

@@ -1,6 +1,6 @@
 import { getNoteExcerpt } from '@/models/note';
 import type { Entry } from '@/models/records';
-import { normalizeSearchText } from '@/models/searchText';
+import { createSearchText } from '@/models/searchText';
 
 import { insertRows } from './bulkStatements';
 import type { Transaction } from './database';
@@ -20,7 +20,7 @@ export async function storeDerivedRows(
     deleted: entry.deleted,
     localDate: entry.localDate,
     occurredAt: entry.occurredAt,
-    normalizedText: normalizeSearchText(entry.bodyPlain),
+    normalizedText: createSearchText(entry.bodyPlain),
   }));
   await insertRows(transaction, entrySearchTexts, searchTexts, 'update');
 }

@@ -1,25 +1,27 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
-import { pick, sortBy, uniq } from 'es-toolkit';
+import { type SQL, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 
 import type { SearchHit, SearchPage } from '@/models/searchResults';
-import { isInList } from '@/services/database/bulkStatements';
 import type { Database, DatabaseSession } from '@/services/database/database';
-import { entryExcerpts, entrySearchTexts } from '@/services/database/schema/derived';
-import { entries, projects } from '@/services/database/schema/records';
 
 import { listItemColumns } from './entryQueries';
+
+// The statements are plain SQL, because they run on each keystroke and Drizzle's builder is slow.
 
 const PAGE_SIZE = 50;
 /** By frequency in English text, which affects only the speed of a search. */
 const LETTERS_BY_RARITY = [...'zqxjkvbpygfwmucld'];
 
-const hitColumns = {
-  ...pick(listItemColumns, ['id', 'projectId', 'projectName', 'localDate', 'title', 'stories']),
-  bodyPlain: entries.bodyPlain,
-  firstPhotoId: sql<string | null>`(
-    select id from photos where entry_id = entries.id and deleted = 0
-    order by sort_order, id limit 1)`,
-};
+type HitRow = [
+  id: string,
+  projectId: string,
+  projectName: string,
+  localDate: string,
+  title: string | null,
+  bodyPlain: string,
+  storiesJson: string,
+  firstPhotoId: string | null,
+];
 
 export interface SearchQuery {
   /** The result of `getSearchTerms`, with at least one term. */
@@ -27,9 +29,10 @@ export interface SearchQuery {
   projectId?: string;
 }
 
-function containsText(text: string): SQL {
-  const pattern = `*${text.replace(/[*?[]/g, '[$&]')}*`;
-  return sql`normalized_text glob ${pattern}`;
+/** SQLite would compile the statement again for each pattern that is a bare parameter. */
+function buildSubstringCondition(text: string): SQL {
+  const escapedText = text.replace(/[*?[]/g, '[$&]');
+  return sql`normalized_text glob '*' || ${escapedText} || '*'`;
 }
 
 /**
@@ -39,7 +42,7 @@ function containsText(text: string): SQL {
 function buildTermConditions(term: string): SQL[] {
   const rareLetter = LETTERS_BY_RARITY.find((letter) => term.includes(letter));
   const suffix = rareLetter ? term.slice(term.indexOf(rareLetter)) : term;
-  return uniq([suffix, term]).map(containsText);
+  return uniq([suffix, term]).map(buildSubstringCondition);
 }
 
 /** Returns the ids of all matches by project, the project with the latest match first. */
@@ -47,35 +50,38 @@ async function selectMatchGroups(
   session: DatabaseSession,
   { terms, projectId }: SearchQuery,
 ): Promise<{ projectId: string; entryIds: string[] }[]> {
-  const entryIds = sql`json_group_array(
-    entry_id order by local_date desc, occurred_at desc, entry_id desc)`;
-
-  return session
-    .select({
-      projectId: entrySearchTexts.projectId,
-      entryIds: entryIds.mapWith((json: string): string[] => JSON.parse(json)),
-    })
-    .from(entrySearchTexts)
-    .where(
-      and(
-        projectId ? eq(entrySearchTexts.projectId, projectId) : undefined,
-        ...terms.flatMap(buildTermConditions),
-        sql`deleted = 0 and project_id not in (select id from projects where projects.deleted = 1)`,
-      ),
-    )
-    .groupBy(entrySearchTexts.projectId)
-    .orderBy(sql`max(occurred_at) desc, project_id`);
+  const conditions = terms.flatMap(buildTermConditions);
+  if (projectId) conditions.unshift(sql`project_id = ${projectId}`);
+  const rows = await session.values<[projectId: string, entryIdsJson: string]>(sql`
+    select project_id,
+      json_group_array(entry_id order by local_date desc, occurred_at desc, entry_id desc)
+    from entry_search_texts
+    where ${sql.join(conditions, sql` and `)} and deleted = 0
+      and project_id not in (select id from projects where projects.deleted = 1)
+    group by project_id
+    order by max(occurred_at) desc, project_id`);
+  return rows.map(([id, entryIdsJson]) => ({ projectId: id, entryIds: JSON.parse(entryIdsJson) }));
 }
 
+function parseHitRow(row: HitRow): SearchHit {
+  const [id, projectId, projectName, localDate, title, bodyPlain, storiesJson, firstPhotoId] = row;
+  const stories = JSON.parse(storiesJson);
+  return { id, projectId, projectName, localDate, title, bodyPlain, stories, firstPhotoId };
+}
+
+/** Returns the hits in the order of `entryIds`. */
 async function selectHits(session: DatabaseSession, entryIds: string[]): Promise<SearchHit[]> {
-  const hits = await session
-    .select(hitColumns)
-    .from(entries)
-    .innerJoin(projects, eq(projects.id, entries.projectId))
-    .innerJoin(entryExcerpts, eq(entryExcerpts.entryId, entries.id))
-    .where(isInList(entries.id, entryIds));
-  const indexById = new Map(entryIds.map((id, index) => [id, index]));
-  return sortBy(hits, [({ id }) => indexById.get(id)]);
+  const rows = await session.values<HitRow>(sql`
+    select entries.id, projects.id, projects.name, local_date, title, body_plain,
+      ${listItemColumns.stories},
+      (select id from photos where entry_id = entries.id and deleted = 0
+        order by sort_order, id limit 1)
+    from json_each(${JSON.stringify(entryIds)}) as page
+    join entries on entries.id = page.value
+    join projects on projects.id = entries.project_id
+    join entry_excerpts on entry_excerpts.entry_id = entries.id
+    order by page.rowid`);
+  return rows.map(parseHitRow);
 }
 
 /** Returns one page of the live entries that contain every term, starting at `offset`. */
