@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useSheetControls } from '@/components/ui/sheet/SheetContext';
-import { formatByteCount } from '@/hooks/archive/archiveMessages';
-import { MAX_JOURNAL_BYTES } from '@/models/archive/archiveLayout';
 import type { ArchiveFile } from '@/services/archive/archiveService';
 import type { ExportedArchive } from '@/services/archive/exportJournal';
 
@@ -21,7 +19,7 @@ interface ExportReadyStepProps {
 export function ExportReadyStep({ archive, isSharing, onShare }: ExportReadyStepProps): ReactNode {
   const { t } = useTranslation();
   const { requestClose } = useSheetControls();
-  const { file, contents, isRestorable } = archive;
+  const { file, contents } = archive;
   return (
     <ArchiveStep
       title={t('archive.export.ready')}
@@ -43,16 +41,6 @@ export function ExportReadyStep({ archive, isSharing, onShare }: ExportReadyStep
           icon="images-outline"
           title={t('archive.export.missingPhotos', { count: contents.missingPhotoCount })}
           message={t('archive.export.missingPhotosHint')}
-        />
-      )}
-      {!isRestorable && (
-        <Banner
-          icon="alert-circle-outline"
-          tone="danger"
-          title={t('archive.export.notRestorable')}
-          message={t('archive.export.notRestorableHint', {
-            size: formatByteCount(MAX_JOURNAL_BYTES),
-          })}
         />
       )}
       <ArchiveCard file={file} contents={contents} />

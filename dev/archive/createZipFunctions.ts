@@ -80,7 +80,7 @@ async function openReader(store: FileStore, file: ArchiveFile): Promise<ArchiveR
         byteCount: entry.uncompressedSize,
         isEncrypted: entry.encrypted,
       })),
-    readText: async (path) => {
+    readText: async ({ path }) => {
       const [entry] = await findFiles((entryPath) => entryPath === path);
       if (!entry) throw new Error(`path ${path} is not a regular file`);
       return entry.getData(new TextWriter(), { checkCrc32: true });

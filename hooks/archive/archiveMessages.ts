@@ -21,9 +21,13 @@ export function describeFailure(
     return { title: i18n.t(`archive.${operation}.failed`), message: getErrorMessage(error) };
   }
   const { path = '', byteCount = 0 } = error.details;
+  const messageKey =
+    operation === 'export' && error.code === 'invalidJournal'
+      ? 'archive.export.invalidJournal'
+      : (`archive.errors.${error.code}.message` as const);
   return {
     title: i18n.t(`archive.errors.${error.code}.title`),
-    message: i18n.t(`archive.errors.${error.code}.message`, {
+    message: i18n.t(messageKey, {
       path: truncateGraphemes(path, MAX_PATH_LENGTH),
       size: formatByteCount(byteCount),
       maxFileCount: MAX_FILE_COUNT,

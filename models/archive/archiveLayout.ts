@@ -57,6 +57,15 @@ function assertSize(code: ArchiveErrorCode, byteCount: number, maxByteCount: num
   });
 }
 
+/** The limits apply to declared sizes, which the native library does not enforce. */
+export function assertDeclaredSize(byteCount: number, declaredByteCount: number): void {
+  if (byteCount === declaredByteCount) return;
+  throw new ArchiveError(
+    'damaged',
+    `byteCount ${byteCount} differs from declaredByteCount ${declaredByteCount}`,
+  );
+}
+
 function assertExtractable(entries: readonly ArchiveEntry[]): void {
   if (entries.length > MAX_FILE_COUNT) {
     throw new ArchiveError('tooManyFiles', `${entries.length} entries exceed ${MAX_FILE_COUNT}`);

@@ -2,7 +2,7 @@ import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { listContents, unzip } from 'react-native-zip-archive';
 
-import { getFileName } from '@/models/archive/archiveLayout';
+import { assertDeclaredSize, getFileName } from '@/models/archive/archiveLayout';
 import type { ArchiveFile, ArchiveReader } from '@/services/archive/archiveService';
 
 import { runCancellable, toNativePath } from './nativeZip';
@@ -54,10 +54,11 @@ export async function openArchiveReader({ uri }: ArchiveFile): Promise<ArchiveRe
       const entries = await listContents(toNativePath(archiveFile));
       return entries.map(({ path, size, isEncrypted }) => ({ path, byteCount: size, isEncrypted }));
     },
-    readText: async (path) => {
+    readText: async ({ path, byteCount }) => {
       await extractPath(path);
       const [file] = listFilesRecursively(outputDirectory);
       if (!file) throw new Error(`path ${path} is not a regular file`);
+      assertDeclaredSize(file.size, byteCount);
       return file.text();
     },
     extractDirectory: async (path, signal) => {

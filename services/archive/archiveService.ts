@@ -24,7 +24,8 @@ export interface ArchiveReader {
   readPrefix: (byteCount: number) => Promise<Uint8Array>;
   /** Extracts nothing. Paths are as the archive stores them. */
   listEntries: () => Promise<ArchiveEntry[]>;
-  readText: (path: string) => Promise<string>;
+  /** Rejects, without loading the text, when the extracted size differs from `entry.byteCount`. */
+  readText: (entry: ArchiveEntry) => Promise<string>;
   /** Returns URIs by file name. The next extraction deletes these files. */
   extractDirectory: (path: string, signal: AbortSignal) => Promise<Map<string, string>>;
   /** Never deletes the user's own file. */

@@ -5,7 +5,8 @@ import {
   describeContents,
   listReferencedPhotoIds,
 } from '@/models/archive/archiveContents';
-import { getPhotoPath, JOURNAL_FILE_NAME, MAX_JOURNAL_BYTES } from '@/models/archive/archiveLayout';
+import { getPhotoPath, JOURNAL_FILE_NAME } from '@/models/archive/archiveLayout';
+import { assertRestorable, type PlannedFile } from '@/models/archive/assertRestorable';
 import { serializeJournal } from '@/models/archive/journalFile';
 import type { Formatter } from '@/models/formatter';
 
@@ -35,16 +36,16 @@ interface PageStyle {
 export interface ExportedArchive {
   file: ArchiveFile;
   contents: ArchiveContents;
-  /** False when `journal.json` exceeds the limit of a restore. The archive is still complete. */
-  isRestorable: boolean;
   deleteFiles: () => Promise<void>;
 }
 
-interface PhotoFile {
+interface PhotoFile extends PlannedFile {
   photoId: string;
   uri: string;
-  path: string;
-  byteCount: number;
+}
+
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
 }
 
 async function listPhotoFiles(
@@ -67,19 +68,22 @@ async function listPhotoFiles(
 }
 
 async function addPages(
-  writer: ArchiveWriter,
+  addText: ArchiveWriter['addText'],
   buildLogs: BuildLog[],
   context: PageContext,
   control: TaskControl,
 ): Promise<void> {
   const projects = buildLogs.map(({ project }) => project);
-  await writer.addText(INDEX_PATH, renderIndex(projects, context));
+  await addText(INDEX_PATH, renderIndex(projects, context));
   await processItems(buildLogs, control, (buildLog) =>
-    writer.addText(getBuildLogPath(buildLog.project.id), renderBuildLog(buildLog, context)),
+    addText(getBuildLogPath(buildLog.project.id), renderBuildLog(buildLog, context)),
   );
 }
 
-/** Writes the whole journal to a temporary ZIP file. A failure or an abort leaves no file. */
+/**
+ * Writes the whole journal to a temporary ZIP file, which has passed the validation of a restore.
+ * A failure or an abort leaves no file.
+ */
 export async function exportJournal(
   dependencies: ArchiveDependencies,
   { formatter, fontCss }: PageStyle,
@@ -91,19 +95,25 @@ export async function exportJournal(
   const photos = await listPhotoFiles(dependencies, photoIds, createStepControl(control, 0, 0.05));
   const photoPaths = new Map(photos.map(({ photoId, path }) => [photoId, path]));
   const journalText = serializeJournal(snapshot);
-  const journalByteCount = new TextEncoder().encode(journalText).length;
 
   // The pages are about as large as the journal, and each file is staged before it is zipped.
-  const textByteCount = 2 * journalByteCount + fontCss.length;
+  const textByteCount = 2 * countBytes(journalText) + fontCss.length;
   const photoByteCount = sumBy(photos, ({ byteCount }) => byteCount);
   await assertFreeSpace(archiveService, 2 * (textByteCount + photoByteCount));
 
   const writer = await archiveService.createWriter();
+  const files: PlannedFile[] = [...photos];
+  function addText(path: string, text: string): Promise<void> {
+    files.push({ path, byteCount: countBytes(text) });
+    return writer.addText(path, text);
+  }
+
   try {
-    await writer.addText(JOURNAL_FILE_NAME, journalText);
-    await writer.addText(STYLESHEET_PATH, `${PAGE_CSS}\n${fontCss}`);
+    await addText(JOURNAL_FILE_NAME, journalText);
+    await addText(STYLESHEET_PATH, `${PAGE_CSS}\n${fontCss}`);
     const pageContext = { formatter, photoPaths };
-    await addPages(writer, buildLogs, pageContext, createStepControl(control, 0.05, 0.1));
+    await addPages(addText, buildLogs, pageContext, createStepControl(control, 0.05, 0.1));
+    assertRestorable(files, journalText);
     await processItems(photos, createStepControl(control, 0.1, 0.35), ({ path, uri }) =>
       writer.addFile(path, uri),
     );
@@ -113,7 +123,6 @@ export async function exportJournal(
     return {
       file,
       contents: describeContents(snapshot, photos),
-      isRestorable: journalByteCount <= MAX_JOURNAL_BYTES,
       deleteFiles: writer.deleteFiles,
     };
   } catch (error) {

@@ -1,12 +1,13 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { differenceBy } from 'es-toolkit';
 
 import type { JournalSnapshot } from '@/models/archive/journalFile';
 import type { Draft } from '@/models/draft';
 import { insertRows } from '@/services/database/bulkStatements';
 import type { DatabaseSession, Transaction } from '@/services/database/database';
-import { findRecord } from '@/services/database/readRecords';
+import { findRecord, readRecords } from '@/services/database/readRecords';
 import { drafts } from '@/services/database/schema/drafts';
-import { entries } from '@/services/database/schema/records';
+import { getTargetEntryId } from '@/services/journal/saveEntry';
 import { mergeArchiveVersions } from '@/services/merge/mergeArchiveVersions';
 
 interface SnapshotMergeResult {
@@ -15,17 +16,23 @@ interface SnapshotMergeResult {
   conflictCount: number;
 }
 
-/** Save leaves no trace of a draft's id, so a saved draft is recognized by its note and time. */
+/** Returns whether this state of `draft`, or a later one, has been saved. */
 async function isDraftSaved(session: DatabaseSession, draft: Draft): Promise<boolean> {
-  const { note, time } = draft.content;
-  if (note.bodyRich === draft.base?.content.note.bodyRich) return false;
-  const hasSameContent = and(
-    eq(entries.projectId, draft.projectId),
-    eq(entries.deleted, false),
-    eq(entries.occurredAt, time.occurredAt),
-    eq(entries.bodyRich, note.bodyRich),
+  const entry = await findRecord(session, 'entry', getTargetEntryId(draft));
+  if (!entry) return false;
+  if (!draft.entryId) return entry.createdAt >= draft.updatedAt;
+
+  // Saving an edit leaves no trace of the draft's id, so the content is compared.
+  const { note, photos } = draft.content;
+  const addedPhotoIds = differenceBy(photos, draft.base?.content.photos ?? [], ({ id }) => id).map(
+    ({ id }) => id,
   );
-  return (await session.$count(entries, hasSameContent)) > 0;
+  const savedPhotos = await readRecords(session, 'photo', addedPhotoIds);
+  return (
+    entry.bodyRich === note.bodyRich &&
+    savedPhotos.length === addedPhotoIds.length &&
+    [entry, ...savedPhotos].some(({ updatedAt }) => updatedAt >= draft.updatedAt)
+  );
 }
 
 async function selectNewDrafts(session: DatabaseSession, archived: Draft[]): Promise<Draft[]> {

@@ -46,7 +46,7 @@ export async function openArchive(
     await assertFreeSpace(archiveService, journalEntry.byteCount);
 
     control.reportProgress(0.8);
-    const journalText = await reader.readText(journalEntry.path).catch(throwReadError);
+    const journalText = await reader.readText(journalEntry).catch(throwReadError);
     assertNotCancelled(control);
     const snapshot = parseJournal(journalText);
     const contents = describeContents(snapshot, photos);

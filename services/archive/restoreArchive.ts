@@ -1,10 +1,9 @@
 import { groupBy, sum, sumBy } from 'es-toolkit';
 
 import { listReferencedPhotoIds } from '@/models/archive/archiveContents';
-import type { ArchivedPhoto } from '@/models/archive/archiveLayout';
+import { type ArchivedPhoto, assertDeclaredSize } from '@/models/archive/archiveLayout';
 import { getErrorCode } from '@/models/errors';
 import { selectUnreferencedPhotoIds } from '@/services/deletion/selectUnreferencedPhotoIds';
-import type { PhotoStorage } from '@/services/photos/photoStorage';
 
 import type { ArchiveDependencies } from './archiveDependencies';
 import type { ArchiveReader } from './archiveService';
@@ -45,17 +44,19 @@ function estimateRequiredBytes(directories: PhotoDirectories, journalByteCount: 
 }
 
 function copyPhotos(
-  photoStorage: PhotoStorage,
+  { photoStorage, archiveService }: ArchiveDependencies,
   reader: ArchiveReader,
   directories: PhotoDirectories,
   control: TaskControl,
 ): Promise<void> {
   return processItems(directories, control, async ([path, photos], directoryControl) => {
     const urisByName = await reader.extractDirectory(path, control.signal).catch(throwReadError);
-    await processItems(photos, directoryControl, async ({ photoId, fileName }) => {
+    await processItems(photos, directoryControl, async ({ photoId, fileName, byteCount }) => {
       const uri = urisByName.get(fileName);
+      if (!uri) return;
+      assertDeclaredSize(await archiveService.getFileByteCount(uri), byteCount);
       try {
-        if (uri) await photoStorage.copyPhoto(photoId, uri);
+        await photoStorage.copyPhoto(photoId, uri);
       } catch (error) {
         // An undecodable photo is reported as missing, so that its note still arrives.
         if (getErrorCode(error) === 'storageFull') throw error;
@@ -69,10 +70,11 @@ function copyPhotos(
  * or an abort deletes those photos again and leaves the journal unchanged.
  */
 export async function restoreArchive(
-  { database, photoStorage, archiveService }: ArchiveDependencies,
+  dependencies: ArchiveDependencies,
   { reader, snapshot, journalByteCount, photos }: OpenedArchive,
   control: TaskControl,
 ): Promise<RestoreResult> {
+  const { database, photoStorage, archiveService } = dependencies;
   const isStored = (photoId: string): boolean =>
     photoStorage.findPhotoUri(photoId, 'full') !== null;
   const absentIds = new Set(listReferencedPhotoIds(snapshot).filter((id) => !isStored(id)));
@@ -81,7 +83,7 @@ export async function restoreArchive(
   await assertFreeSpace(archiveService, estimateRequiredBytes(directories, journalByteCount));
 
   try {
-    await copyPhotos(photoStorage, reader, directories, createStepControl(control, 0, 0.9));
+    await copyPhotos(dependencies, reader, directories, createStepControl(control, 0, 0.9));
     const copiedIds = [...absentIds].filter(isStored);
     return await database.runTransaction(async (transaction) => {
       const { changedCount, conflictCount } = await mergeSnapshot(transaction, snapshot);

@@ -1,9 +1,11 @@
+import { MAX_ARCHIVE_BYTES } from '@/models/archive/archiveLayout';
 import { createNote } from '@/models/note';
 import { storeDraft } from '@/services/journal/drafts';
 import { deleteEntry } from '@/services/journal/entries';
 import { deleteProject } from '@/services/journal/projects';
 import {
   buildDraft,
+  buildPhotos,
   insertEntry,
   insertProject,
   insertStory,
@@ -54,6 +56,19 @@ describe('the export', () => {
     await expect(runExport(phone)).rejects.toMatchObject({ code: 'insufficientSpace' });
 
     expect(createWriter).not.toHaveBeenCalled();
+  });
+
+  test('is refused past a size limit of the restore', async () => {
+    phone.archiveService.getFreeByteCount = async () => Infinity;
+    phone.archiveService.getFileByteCount = async () => MAX_ARCHIVE_BYTES / phone.photoIds.length;
+
+    await expect(runExport(phone)).rejects.toMatchObject({ code: 'archiveTooLarge' });
+  });
+
+  test('is refused with a record that the restore would reject', async () => {
+    await addEntry({ photos: buildPhotos(1).map((photo) => ({ ...photo, width: 0 })) });
+
+    await expect(runExport(phone)).rejects.toMatchObject({ code: 'invalidJournal' });
   });
 
   test.each([0.05, 0.2, 0.6, 1])(

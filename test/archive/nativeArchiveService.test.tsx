@@ -71,6 +71,19 @@ test('an entry with backslashes is found where the platform extracts it', async 
   expect(await new File(urisByName.get('lamp.jpg')).text()).toBe('JPEG');
 });
 
+test('readText rejects an entry that is larger than its declared size', async () => {
+  jest.mocked(unzip).mockImplementation(async (_sourcePath, targetPath) => {
+    new Directory(targetPath).create();
+    new File(targetPath, 'journal.json').write('{"records":[]}');
+    return targetPath;
+  });
+  const reader = await archiveService.openReader(createPickedFile());
+
+  const reading = reader.readText({ path: 'journal.json', byteCount: 2, isEncrypted: false });
+
+  await expect(reading).rejects.toMatchObject({ code: 'damaged' });
+});
+
 test('the picked file remains only on Android, where it belongs to the user', async () => {
   const pickedFile = createPickedFile();
 

@@ -124,6 +124,15 @@ test.each([
   expect(reader.readText).not.toHaveBeenCalled();
 });
 
+test('a photo that is larger than its declared size is refused as damaged', async () => {
+  const device = createDevice();
+  device.archiveService.getFileByteCount = async () => MAX_PHOTO_BYTES + 1;
+
+  await expect(runRestore(device, await zipFiles(files))).rejects.toMatchObject({
+    code: 'damaged',
+  });
+});
+
 test('a restore is refused without enough free space', async () => {
   const device = createDevice();
   device.archiveService.getFreeByteCount = async () => 1000;

@@ -6,8 +6,15 @@ import { createStore } from 'zustand/vanilla';
 import { createMemorySyncStore } from '@/dev/sync/createMemorySyncStore';
 import { purgeDeletedItems } from '@/services/deletion/purgeDeletedItems';
 import { DEFAULT_DEVICE_STATE } from '@/services/deviceStatus';
-import { listAllDrafts, storeDraft } from '@/services/journal/drafts';
+import {
+  discardDraft,
+  findDraft,
+  listAllDrafts,
+  openEntryDraft,
+  storeDraft,
+} from '@/services/journal/drafts';
 import { deleteEntry } from '@/services/journal/entries';
+import { findEntry } from '@/services/journal/entryQueries';
 import { deleteProject } from '@/services/journal/projects';
 import { saveEntry } from '@/services/journal/saveEntry';
 import { createSyncEngine } from '@/services/sync/createSyncEngine';
@@ -143,6 +150,68 @@ describe('drafts', () => {
     await runRestore(phone, file);
 
     expect(await listAllDrafts(phone.database)).toEqual([]);
+  });
+
+  test('a draft that was continued and saved after the export does not return', async () => {
+    const { file } = await runExport(phone);
+    await saveEntry(phone.database, PRO_TIER, changeDraft(draft, { text: 'More words' }));
+
+    await runRestore(phone, file);
+
+    expect(await listAllDrafts(phone.database)).toEqual([]);
+  });
+
+  test('a draft that is saved on two devices leaves its photos with the first entry', async () => {
+    const photoDraft = changeDraft(draft, { photoCount: 2 });
+    await storeDraft(phone.database, photoDraft);
+    const tablet = createDevice();
+    await runRestore(tablet, (await runExport(phone)).file);
+    const entryId = await saveEntry(phone.database, PRO_TIER, photoDraft);
+    await runRestore(tablet, (await runExport(phone)).file);
+
+    await saveEntry(tablet.database, PRO_TIER, photoDraft);
+
+    expect((await findEntry(tablet.database, entryId)).photoIds).toHaveLength(2);
+  });
+
+  test('a draft that is saved differently on two devices keeps both notes', async () => {
+    const tablet = createDevice();
+    await saveEntry(phone.database, PRO_TIER, draft);
+    await runRestore(tablet, (await runExport(phone)).file);
+
+    await saveEntry(tablet.database, PRO_TIER, changeDraft(draft, { text: 'Other words' }));
+
+    const notes = [...(await listVisibleNotes(tablet)), ...(await listConflictNotes(tablet))];
+    expect(notes.sort()).toEqual(['Bolted the arm', 'First words', 'Other words']);
+  });
+
+  describe.each([
+    ['note', { text: 'Tightened the arm' }],
+    ['photos', { photoCount: 1 }],
+  ])('an edit of the %s', (_title, changes) => {
+    let edit;
+    let file;
+    beforeEach(async () => {
+      edit = changeDraft(await openEntryDraft(phone.database, phone.entryId), changes);
+      await storeDraft(phone.database, edit);
+      file = (await runExport(phone)).file;
+    });
+
+    test('does not return after it was saved', async () => {
+      await saveEntry(phone.database, PRO_TIER, edit);
+
+      await runRestore(phone, file);
+
+      expect(await findDraft(phone.database, edit.id)).toBeNull();
+    });
+
+    test('returns after it was discarded', async () => {
+      await discardDraft(phone.database, edit.id);
+
+      await runRestore(phone, file);
+
+      expect(await findDraft(phone.database, edit.id)).toMatchObject({ content: edit.content });
+    });
   });
 
   test('the draft of a project that stays purged does not return', async () => {
