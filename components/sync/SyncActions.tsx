@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useSheetControls } from '@/components/ui/sheet/SheetContext';
 import { playHaptic } from '@/hooks/playHaptic';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServices } from '@/hooks/useServices';
 import type { SyncState } from '@/models/sync';
 
@@ -13,18 +13,9 @@ interface ActionButtonProps extends ButtonProps {
 }
 
 function ActionButton({ action, isLoading, ...buttonProps }: ActionButtonProps): ReactNode {
-  // A double tap fires twice before `isPending` renders, and would open two consent screens.
-  const isRunning = useRef(false);
-  const { mutate, isPending } = useMutation({
-    mutationFn: action,
-    onSettled: () => {
-      isRunning.current = false;
-    },
-  });
+  const { mutate, isPending } = useExclusiveMutation({ mutationFn: action });
 
   function runAction(): void {
-    if (isRunning.current) return;
-    isRunning.current = true;
     playHaptic('impact');
     mutate();
   }
