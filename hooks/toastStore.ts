@@ -31,3 +31,15 @@ export function showErrorToast(error: unknown): void {
   playHaptic('error');
   showToast({ message: getErrorMessage(error), tone: 'error' });
 }
+
+/** `revertChange` may return a promise. Its failure is reported in another toast. */
+export function showUndoToast(message: string, revertChange: () => unknown): void {
+  async function handleUndo(): Promise<void> {
+    try {
+      await revertChange();
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+  showToast({ message, action: { label: i18n.t('common.undo'), onPress: handleUndo } });
+}

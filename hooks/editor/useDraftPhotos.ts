@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { playHaptic } from '@/hooks/playHaptic';
-import { showToast } from '@/hooks/toastStore';
+import { showToast, showUndoToast } from '@/hooks/toastStore';
 import type { EntryPhoto } from '@/models/entry';
 import { MAX_PHOTOS_PER_ENTRY } from '@/models/limits';
 import type { DraftSession } from '@/services/editor/draftSession';
@@ -47,10 +47,7 @@ export function useDraftPhotos(session: DraftSession): DraftPhotos {
     session.updateContent({ photos: getOtherPhotos(photo) });
     playHaptic('impact');
     // A photo from the camera has no copy in the device's library.
-    showToast({
-      message: t('editor.photos.removed'),
-      action: { label: t('common.undo'), onPress: () => restorePhoto(photo, index) },
-    });
+    showUndoToast(t('editor.photos.removed'), () => restorePhoto(photo, index));
   }
 
   return { photos, movePhoto, removePhoto };

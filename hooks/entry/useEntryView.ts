@@ -1,7 +1,7 @@
 import { keepPreviousData, useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/hooks/toastStore';
+import { showUndoToast } from '@/hooks/toastStore';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
 import { useServices } from '@/hooks/useServices';
 import type { EntryDetail } from '@/models/entry';
@@ -23,15 +23,11 @@ export function useEntryView(entryId: string, onDeleted: () => void): EntryView 
     { placeholderData: keepPreviousData },
   );
 
-  const restoration = useMutation({ mutationFn: (id: string) => restoreEntry(database, id) });
   const deletion = useMutation({
     mutationFn: (entry: EntryDetail) => deleteEntry(database, entry.id),
     onSuccess: (_result, entry) => {
       onDeleted();
-      showToast({
-        message: t('entry.delete.done'),
-        action: { label: t('common.undo'), onPress: () => restoration.mutate(entry.id) },
-      });
+      showUndoToast(t('entry.delete.done'), () => restoreEntry(database, entry.id));
     },
   });
 

@@ -2,9 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/hooks/playHaptic';
-import { showErrorToast, showToast } from '@/hooks/toastStore';
+import { showUndoToast } from '@/hooks/toastStore';
 import { useServices } from '@/hooks/useServices';
-import { i18n } from '@/locales/i18n';
 import type { Obstacle } from '@/models/records';
 import {
   deleteObstacle,
@@ -13,16 +12,6 @@ import {
 } from '@/services/journal/obstacles';
 
 type ObstacleMutation = UseMutationResult<Obstacle, Error, Obstacle>;
-
-function showUndoToast(message: string, revertChange: () => Promise<unknown>): void {
-  showToast({
-    message,
-    action: {
-      label: i18n.t('common.undo'),
-      onPress: () => void revertChange().catch(showErrorToast),
-    },
-  });
-}
 
 /** Resolves an open obstacle and reopens a resolved one. Undo restores its `resolvedAt`. */
 export function useToggleResolution(): ObstacleMutation {

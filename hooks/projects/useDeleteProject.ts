@@ -1,7 +1,7 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/hooks/toastStore';
+import { showUndoToast } from '@/hooks/toastStore';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServices } from '@/hooks/useServices';
 import { deleteProject, restoreProject } from '@/services/journal/projects';
@@ -10,15 +10,11 @@ import { deleteProject, restoreProject } from '@/services/journal/projects';
 export function useDeleteProject(projectId: string): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const { database, settingsStore } = useServices();
-  const restoration = useMutation({
-    mutationFn: () => restoreProject(database, settingsStore.getSettings(), projectId),
-  });
   return useExclusiveMutation({
     mutationFn: () => deleteProject(database, projectId),
     onSuccess: () =>
-      showToast({
-        message: t('projects.deletion.done'),
-        action: { label: t('common.undo'), onPress: () => restoration.mutate() },
-      }),
+      showUndoToast(t('projects.deletion.done'), () =>
+        restoreProject(database, settingsStore.getSettings(), projectId),
+      ),
   });
 }

@@ -2,7 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/hooks/playHaptic';
-import { showErrorToast, showToast } from '@/hooks/toastStore';
+import { showToast, showUndoToast } from '@/hooks/toastStore';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServices } from '@/hooks/useServices';
 import type { Story } from '@/models/records';
@@ -34,13 +34,7 @@ export function useDeleteStory(onDeleted: () => void): UseMutationResult<void, E
   return useExclusiveMutation({
     mutationFn: (storyId) => deleteStory(database, storyId),
     onSuccess: (_result, storyId) => {
-      showToast({
-        message: t('stories.delete.done'),
-        action: {
-          label: t('common.undo'),
-          onPress: () => void restoreStory(database, storyId).catch(showErrorToast),
-        },
-      });
+      showUndoToast(t('stories.delete.done'), () => restoreStory(database, storyId));
       onDeleted();
     },
   });
