@@ -16,8 +16,6 @@ import {
 import { expect, openApp, test } from '@/e2e/support/preview';
 import { getNewEntryPath } from '@/utils/routes';
 
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).last();
-
 async function writeFormattedNote(page) {
   await expect(getNote(page)).toBeFocused();
   await toggleFormat(page, 'Heading');
@@ -68,11 +66,11 @@ test('a new user writes a formatted entry and finds it after a reload', async ({
 
   await openApp(page, '/');
   await getButton(page, /^Oak Stool.*1 entry.*2 photos/).click();
-  await expect(getVisibleText(page, 'First cuts')).toBeInViewport();
+  await expect(getButton(page, /^First cuts/)).toBeInViewport();
   await page.getByRole('tab', { name: 'Stories' }).click();
   await expect(getButton(page, /^Joinery.*1 entry/)).toBeInViewport();
   await page.getByRole('tab', { name: 'Cards' }).click();
-  await getVisibleText(page, 'First cuts').click();
+  await getButton(page, /^First cuts/).click();
   await getButton(page, 'Edit').click();
   await expectFormattedNote(page);
 });
