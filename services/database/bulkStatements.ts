@@ -1,4 +1,11 @@
-import { getTableColumns, getTableName, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  getTableColumns,
+  getTableName,
+  type Placeholder,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk, memoize } from 'es-toolkit';
 
@@ -9,9 +16,15 @@ import type { Transaction } from './database';
 
 const ROWS_PER_STATEMENT = 500;
 
-/** Returns the condition `column in (values)`. */
-export function isInList(column: SQLWrapper, values: readonly string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+/** Returns the condition `column in (values)`. A placeholder's value is a JSON array. */
+export function isInList(column: SQLWrapper, values: readonly string[] | Placeholder): SQL {
+  const json = Array.isArray(values) ? JSON.stringify(values) : values;
+  return sql`${column} in (select value from json_each(${json}))`;
+}
+
+/** Returns the condition for a prepared query that takes a record `type` and its `ids`. */
+export function matchTypeAndIds(table: { type: SQLWrapper; id: SQLWrapper }): SQL {
+  return sql`${table.type} = ${sql.placeholder('type')} and ${isInList(table.id, sql.placeholder('ids'))}`;
 }
 
 const describeTable = memoize((table: SQLiteTable) => {

@@ -1,11 +1,25 @@
+import { sql } from 'drizzle-orm';
+import { mapValues } from 'es-toolkit';
+
 import { JournalError } from '@/models/errors';
 import type { RecordByType, RecordType } from '@/models/records';
 
 import { isInList } from './bulkStatements';
 import type { DatabaseSession } from './database';
+import { prepareOnce } from './prepareOnce';
 import { type RecordTable, recordTables } from './recordTables';
 
 // These functions return deleted records too.
+
+const selectionsByType = mapValues(recordTables, (table: RecordTable) =>
+  prepareOnce((session) =>
+    session
+      .select()
+      .from(table)
+      .where(isInList(table.id, sql.placeholder('ids')))
+      .prepare(),
+  ),
+);
 
 export async function readRecords<Type extends RecordType>(
   session: DatabaseSession,
@@ -13,8 +27,7 @@ export async function readRecords<Type extends RecordType>(
   ids: readonly string[],
 ): Promise<RecordByType[Type][]> {
   if (ids.length === 0) return [];
-  const table: RecordTable = recordTables[type];
-  const rows = await session.select().from(table).where(isInList(table.id, ids));
+  const rows = await selectionsByType[type](session).all({ ids: JSON.stringify(ids) });
   return rows as RecordByType[Type][];
 }
 

@@ -1,16 +1,22 @@
-import { and, eq } from 'drizzle-orm';
 import { isEqual, partition } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 
-import { type Entry, getNextUpdatedAt, type RecordByType, type RecordType } from '@/models/records';
+import {
+  type Entry,
+  getNextUpdatedAt,
+  type Photo,
+  type RecordByType,
+  type RecordType,
+} from '@/models/records';
 import { supersedePurgedTombstones } from '@/services/merge/purgedTombstones';
 
-import { insertRows, isInList } from './bulkStatements';
+import { insertRows, matchTypeAndIds } from './bulkStatements';
 import type { Transaction } from './database';
+import { prepareOnce } from './prepareOnce';
 import { getRecord } from './readRecords';
 import { type RecordTable, recordTables } from './recordTables';
 import { deletions, syncQueue } from './schema/recordState';
-import { storeDerivedRows } from './storeDerivedRows';
+import { recountPhotos, storeDerivedRows } from './storeDerivedRows';
 
 interface SyncFields {
   id: string;
@@ -29,6 +35,10 @@ export function applyChanges<Item extends SyncFields>(record: Item, changes: Par
   return { ...changedRecord, updatedAt: getNextUpdatedAt(record.updatedAt) };
 }
 
+const getRestorationQuery = prepareOnce((session) =>
+  session.delete(deletions).where(matchTypeAndIds(deletions)).prepare(),
+);
+
 async function trackDeletions(
   transaction: Transaction,
   type: RecordType,
@@ -39,9 +49,7 @@ async function trackDeletions(
   await insertRows(transaction, deletions, rows, 'ignore');
 
   const liveIds = liveRecords.map(({ id }) => id);
-  await transaction
-    .delete(deletions)
-    .where(and(eq(deletions.type, type), isInList(deletions.id, liveIds)));
+  await getRestorationQuery(transaction).run({ type, ids: JSON.stringify(liveIds) });
 }
 
 /** Stores `records` without queueing them. Only a merge of incoming records calls it directly. */
@@ -54,6 +62,7 @@ export async function storeRecords<Type extends RecordType>(
   await insertRows<RecordTable>(transaction, recordTables[type], records, 'update');
   await trackDeletions(transaction, type, records);
   if (type === 'entry') await storeDerivedRows(transaction, records as readonly Entry[]);
+  if (type === 'photo') await recountPhotos(transaction, records as readonly Photo[]);
   transaction.markChanged('records');
 }
 

@@ -16,7 +16,8 @@ const LAST_ACTIVITY_TIME = sql`coalesce(
 export const overviewColumns = {
   ...getTableColumns(projects),
   entryCount: sql<number>`(select count(*) from ${LIVE_ENTRIES})`,
-  photoCount: sql<number>`(select count(*) from ${LIVE_PHOTOS})`,
+  photoCount: sql<number>`(select coalesce(sum(photo_count), 0) from entry_excerpts
+    where project_id = projects.id and photo_count > 0)`,
   activeDayCount: sql<number>`(select count(distinct local_date) from ${LIVE_ENTRIES})`,
   firstEntryDate: sql<string | null>`(select min(local_date) from ${LIVE_ENTRIES})`,
   lastEntryDate: sql<string | null>`(select max(local_date) from ${LIVE_ENTRIES})`,

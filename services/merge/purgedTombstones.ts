@@ -1,14 +1,18 @@
-import { and, eq } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 
 import { getNextUpdatedAt, type RecordType } from '@/models/records';
 import type { PurgedTombstone, RecordKey } from '@/models/recordVersion';
-import { isInList } from '@/services/database/bulkStatements';
+import { matchTypeAndIds } from '@/services/database/bulkStatements';
 import type { DatabaseSession, Transaction } from '@/services/database/database';
+import { prepareOnce } from '@/services/database/prepareOnce';
 import { purgedTombstones } from '@/services/database/schema/recordState';
 import { updateCheckpoint } from '@/services/sync/checkpoint';
 
 import { deleteRowsByKey } from './recordKeys';
+
+const getTombstoneQuery = prepareOnce((session) =>
+  session.select().from(purgedTombstones).where(matchTypeAndIds(purgedTombstones)).prepare(),
+);
 
 export async function readPurgedTombstones(
   session: DatabaseSession,
@@ -16,10 +20,7 @@ export async function readPurgedTombstones(
   ids: readonly string[],
 ): Promise<PurgedTombstone[]> {
   if (ids.length === 0) return [];
-  const rows = await session
-    .select()
-    .from(purgedTombstones)
-    .where(and(eq(purgedTombstones.type, type), isInList(purgedTombstones.id, ids)));
+  const rows = await getTombstoneQuery(session).all({ type, ids: JSON.stringify(ids) });
   return rows.map((row) => ({ ...row, purged: true }));
 }
 

@@ -28,13 +28,17 @@ function buildHiddenIdQueries(type: RecordType): string[] {
 // waits for an app update, because a push would overwrite that copy.
 const WAITING_KEYS = [
   ...RECORD_TYPES.flatMap((type) =>
-    buildHiddenIdQueries(type).map((ids) => `select '${type}' || id from (${ids})`),
+    buildHiddenIdQueries(type).map((ids) => `select '${type}' as type, id from (${ids})`),
   ),
-  'select type || id from quarantined_records where orphaned_at is null and is_in_cloud',
-].join(' union all ');
+  'select type, id from quarantined_records where orphaned_at is null and is_in_cloud',
+].join(' union ');
 
 // Starts from the deletions, because the queue holds the whole journal while sync is off.
-const IS_SENDABLE = sql.raw(`type || id not in (${WAITING_KEYS})`);
+const IS_SENDABLE = sql.raw(`type || id not in (select type || id from (${WAITING_KEYS}))`);
+
+// SQLite counts a whole table without reading its rows, so subtracting is faster than filtering.
+const SENDABLE_COUNT = sql.raw(`select (select count(*) from sync_queue) - count(*)
+  from (${WAITING_KEYS}) cross join sync_queue using (type, id)`);
 
 const ALL_KEYS = sql.raw(
   [
@@ -44,7 +48,8 @@ const ALL_KEYS = sql.raw(
 );
 
 export async function countSendableRecords(session: DatabaseSession): Promise<number> {
-  return session.$count(syncQueue, IS_SENDABLE);
+  const [sendableCount] = await session.get<[number]>(SENDABLE_COUNT);
+  return sendableCount;
 }
 
 /** Returns the queued records that may be pushed now, parents first. */

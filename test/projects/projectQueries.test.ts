@@ -1,5 +1,5 @@
 import { toProjectInput } from '@/models/project';
-import { deleteEntry } from '@/services/journal/entries';
+import { deleteEntry, restoreEntry } from '@/services/journal/entries';
 import { listProjectPhotos } from '@/services/journal/projectPhotoQueries';
 import {
   findDefaultProjectId,
@@ -63,6 +63,31 @@ describe('statistics', () => {
     await editEntry(database, entry.id, { photos: entry.photos.slice(1) });
 
     expect(await findProject(database, projectId)).toMatchObject({ photoCount: 2 });
+  });
+
+  test('include the photos of a restored entry', async () => {
+    const entry = await insertEntryOn('2026-03-01', { photoCount: 3 });
+    await deleteEntry(database, entry.id);
+
+    await restoreEntry(database, entry.id);
+
+    expect(await findProject(database, projectId)).toMatchObject({ photoCount: 3 });
+  });
+
+  test('include the photos of an entry whose note was edited', async () => {
+    const entry = await insertEntryOn('2026-03-01', { photoCount: 3 });
+
+    await editEntry(database, entry.id, { text: 'Sanded again' });
+
+    expect(await findProject(database, projectId)).toMatchObject({ photoCount: 3 });
+  });
+
+  test('exclude the photos of another project', async () => {
+    const otherProject = await insertProject(database, { name: 'Canoe' });
+
+    await insertEntry(database, { projectId: otherProject.id, photoCount: 2 });
+
+    expect(await findProject(database, projectId)).toMatchObject({ photoCount: 0 });
   });
 });
 

@@ -1,10 +1,13 @@
 CREATE TABLE `entry_excerpts` (
 	`entry_id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`photo_count` integer NOT NULL,
 	`title` text,
 	`preview` text NOT NULL,
 	FOREIGN KEY (`entry_id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `photo_counts_by_project` ON `entry_excerpts` (`project_id`,`photo_count`) WHERE photo_count > 0;--> statement-breakpoint
 CREATE TABLE `entry_search_texts` (
 	`entry_id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
