@@ -1,6 +1,7 @@
 import type { PhotoDirectory } from '@/services/photos/photoStorage';
 import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { range } from 'es-toolkit';
 
 import { getLaunchParameter } from './devOptions';
 import { copySamplePhotos } from './sample/copySamplePhotos';
@@ -10,7 +11,15 @@ import { lampProject } from './sample/lampProject';
 import { otherProjects } from './sample/otherProjects';
 import type { SampleProject } from './sample/sampleProject';
 
-export const SCENARIO_NAMES = ['sample', 'empty', 'free', 'large'] as const;
+export const SCENARIO_NAMES = [
+  'sample',
+  'empty',
+  'free',
+  'large',
+  'small',
+  'manyProjects',
+  'longNotes',
+] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
 const SCENARIO_KEY = 'scenario';
@@ -27,6 +36,30 @@ export const SCENARIOS: Record<ScenarioName, Scenario> = {
   large: {
     isPro: true,
     getProjects: () => [generateLargeProject({ entryCount: 20_000, photoEntryCount: 40 })],
+  },
+  small: {
+    isPro: true,
+    getProjects: () => [
+      generateLargeProject({ entryCount: 20, photoEntryCount: 20, storyCount: 8 }),
+    ],
+  },
+  manyProjects: {
+    isPro: true,
+    getProjects: () =>
+      range(1, 501).map((projectNumber) =>
+        generateLargeProject({
+          name: `Commission ${projectNumber}`,
+          entryCount: 4,
+          photoEntryCount: 0,
+          storyCount: 2,
+        }),
+      ),
+  },
+  longNotes: {
+    isPro: true,
+    getProjects: () => [
+      generateLargeProject({ entryCount: 100, photoEntryCount: 0, paragraphCount: 165 }),
+    ],
   },
 };
 

@@ -6,8 +6,7 @@ import { otherProjects } from './otherProjects';
 import type { SampleEntry, SampleProject } from './sampleProject';
 
 const DURATION_DAYS = 3 * 365;
-const STORY_COUNT = 40;
-const NOTE_LENGTH = 600;
+const PARAGRAPH_LENGTH = 600;
 const PHOTO_NAMES = ['canoe', 'finish-samples', 'brass-nuts', 'lamp-blueprint'];
 
 /** Occurs in one generated entry of 20. */
@@ -21,22 +20,35 @@ interface LargeProjectOptions {
   entryCount: number;
   /** The number of entries, newest first, that get four photos. */
   photoEntryCount: number;
+  name?: string;
+  storyCount?: number;
+  /** The number of 600-character paragraphs in each note. */
+  paragraphCount?: number;
 }
 
 function getStoryName(storyIndex: number): string {
   return `Frame ${storyIndex + 1}: lofting, steaming and riveting`;
 }
 
-/** Returns a three-year project with 40 overlapping stories and the longest allowed names. */
+function getParagraph(paragraphIndex: number): string {
+  const offset = SOURCE_TEXT.indexOf('. ', (paragraphIndex * 97) % (SOURCE_TEXT.length / 2)) + 2;
+  return SOURCE_TEXT.slice(offset, offset + PARAGRAPH_LENGTH);
+}
+
+/** Returns a three-year project, by default with 40 stories and the longest allowed names. */
 export function generateLargeProject({
   entryCount,
   photoEntryCount,
+  name = 'Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail',
+  storyCount = 40,
+  paragraphCount = 1,
 }: LargeProjectOptions): SampleProject {
   const entries = range(entryCount).map((index): SampleEntry => {
     const age = index / entryCount;
-    const storyIndex = Math.max(0, STORY_COUNT - 1 - Math.floor(age * STORY_COUNT) - (index % 3));
-    const textOffset = SOURCE_TEXT.indexOf('. ', (index * 97) % (SOURCE_TEXT.length / 2)) + 2;
-    const text = SOURCE_TEXT.slice(textOffset, textOffset + NOTE_LENGTH);
+    const storyIndex = Math.max(0, storyCount - 1 - Math.floor(age * storyCount) - (index % 3));
+    const text = range(index, index + paragraphCount)
+      .map(getParagraph)
+      .join('\n');
     return [
       Math.floor(age * DURATION_DAYS) + 1,
       `${21 - (index % 12)}:${10 + (index % 47)}`,
@@ -48,11 +60,11 @@ export function generateLargeProject({
   });
 
   return {
-    name: 'Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail',
+    name,
     description: 'Three winters of evenings in the boat shed.',
     startDaysAgo: DURATION_DAYS,
     stories: Object.fromEntries(
-      range(STORY_COUNT).map((index) => [getStoryName(index), index % STORY_COLORS.length]),
+      range(storyCount).map((index) => [getStoryName(index), index % STORY_COLORS.length]),
     ),
     entries,
   };
