@@ -11,11 +11,26 @@ import { getEntryPath, getProjectPath } from '@/utils/routes';
 
 import { playHaptic } from './playHaptic';
 import { showToast } from './toastStore';
+import { useFormatter } from './useFormatter';
 import { useRecordQuery } from './useRecordQuery';
 import { useServices } from './useServices';
 
 export function useRecentlyDeleted(): UseQueryResult<DeletedItem[]> {
   return useRecordQuery(['recentlyDeleted'], listRecentlyDeleted, { refetchOnMount: 'always' });
+}
+
+export function useDeletedItemText(item: DeletedItem): { name: string; facts: string[] } {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatter();
+  const photoCount = t('common.photoCount', { count: item.photoCount });
+  if (item.type === 'project') {
+    const entryCount = t('common.entryCount', { count: item.entryCount });
+    return { name: item.name, facts: [t('recentlyDeleted.project'), entryCount, photoCount] };
+  }
+  return {
+    name: item.title || item.preview || photoCount,
+    facts: [item.projectName, formatRelativeDate(item.localDate, 'short')],
+  };
 }
 
 export function useRestoreItem(): UseMutationResult<void, Error, DeletedItem> {

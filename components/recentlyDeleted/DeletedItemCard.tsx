@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { spacing } from '@/constants/theme';
 import { useProjects } from '@/hooks/journalQueries';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useDeletedItemText } from '@/hooks/recentlyDeleted';
 import { useProGate } from '@/hooks/useProGate';
 import type { DeletedItem } from '@/models/recentlyDeleted';
 
@@ -21,23 +22,9 @@ interface DeletedItemCardProps {
   onDelete: () => void;
 }
 
-function useItemText(item: DeletedItem): { name: string; facts: string[] } {
-  const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatter();
-  const photoCount = t('common.photoCount', { count: item.photoCount });
-  if (item.type === 'project') {
-    const entryCount = t('common.entryCount', { count: item.entryCount });
-    return { name: item.name, facts: [t('recentlyDeleted.project'), entryCount, photoCount] };
-  }
-  return {
-    name: item.title || item.preview || photoCount,
-    facts: [item.projectName, formatRelativeDate(item.localDate, 'short')],
-  };
-}
-
 export function DeletedItemCard({ item, onRestore, onDelete }: DeletedItemCardProps): ReactNode {
   const { t } = useTranslation();
-  const { name, facts } = useItemText(item);
+  const { name, facts } = useDeletedItemText(item);
   const { data: projects = [] } = useProjects();
   const newerProjects = projects.filter(({ createdAt }) => createdAt > item.deletedAt);
   const { isLocked, runOrUpgrade } = useProGate({
@@ -56,46 +43,42 @@ export function DeletedItemCard({ item, onRestore, onDelete }: DeletedItemCardPr
           <AppText variant="caption" color="textTertiary" numberOfLines={2}>
             {facts.join(' · ')}
           </AppText>
+          <AppText
+            variant="quote"
+            color={item.daysLeft <= WARNING_DAYS_LEFT ? 'danger' : 'textSecondary'}
+          >
+            {t('recentlyDeleted.daysLeft', { count: item.daysLeft })}
+          </AppText>
         </View>
       </View>
+      <Divider />
       <View style={styles.actions}>
-        <AppText
-          variant="quote"
-          color={item.daysLeft <= WARNING_DAYS_LEFT ? 'danger' : 'textSecondary'}
-          style={styles.daysLeft}
-        >
-          {t('recentlyDeleted.daysLeft', { count: item.daysLeft })}
-        </AppText>
-        <View style={styles.buttons}>
-          <Button
-            variant="dangerText"
-            label={t('recentlyDeleted.deleteNow')}
-            aria-label={t('recentlyDeleted.deleteNowLabel', { name })}
-            onPress={onDelete}
-          />
-          <Button
-            variant="tonal"
-            label={t('recentlyDeleted.restore')}
-            aria-label={t('recentlyDeleted.restoreLabel', { name })}
-            isLocked={isLocked}
-            onPress={() => runOrUpgrade(onRestore)}
-          />
-        </View>
+        <Button
+          variant="dangerText"
+          icon="trash-outline"
+          label={t('recentlyDeleted.deleteNow')}
+          aria-label={t('recentlyDeleted.deleteNowLabel', { name })}
+          onPress={onDelete}
+          style={styles.button}
+        />
+        <Button
+          variant="text"
+          icon="arrow-undo-outline"
+          label={t('recentlyDeleted.restore')}
+          aria-label={t('recentlyDeleted.restoreLabel', { name })}
+          isLocked={isLocked}
+          onPress={() => runOrUpgrade(onRestore)}
+          style={styles.button}
+        />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, marginBottom: spacing.sm, padding: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { marginBottom: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   text: { flex: 1, gap: 2 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  daysLeft: { flexGrow: 1, paddingLeft: spacing.xs },
-  buttons: { flexDirection: 'row', gap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -6,8 +6,10 @@ import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { ConfirmSheet } from '@/components/ui/sheet/ConfirmSheet';
 import { spacing } from '@/constants/theme';
-import { usePurgeItem, useRestoreItem } from '@/hooks/recentlyDeleted';
+import { useDeletedItemText, usePurgeItem, useRestoreItem } from '@/hooks/recentlyDeleted';
+import { MAX_PROJECT_NAME_LENGTH } from '@/models/limits';
 import type { DeletedItem } from '@/models/recentlyDeleted';
+import { isWithinLength } from '@/utils/text';
 
 import { DeletedItemCard } from './DeletedItemCard';
 import { DeletedItemThumbnail } from './DeletedItemThumbnail';
@@ -15,10 +17,11 @@ import { DeletedItemThumbnail } from './DeletedItemThumbnail';
 function PurgeSheet({ item, onClose }: { item: DeletedItem; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const purge = usePurgeItem();
-  const title =
-    item.type === 'project'
-      ? t('recentlyDeleted.confirm.title.project', { name: item.name })
-      : t('recentlyDeleted.confirm.title.entry');
+  // An entry without a title is named by its preview, which can be several lines long.
+  const { name } = useDeletedItemText(item);
+  const title = isWithinLength(name, MAX_PROJECT_NAME_LENGTH)
+    ? t('recentlyDeleted.confirm.title', { name })
+    : t('recentlyDeleted.confirm.titleWithoutName');
   return (
     <ConfirmSheet
       isOpen

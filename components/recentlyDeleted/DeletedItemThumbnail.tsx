@@ -6,5 +6,5 @@ import { getInitial } from '@/utils/text';
 
 export function DeletedItemThumbnail({ item }: { item: DeletedItem }): ReactNode {
   const monogram = item.type === 'project' ? getInitial(item.name) : undefined;
-  return <Thumbnail photoId={item.thumbnailPhotoId} monogram={monogram} size={56} />;
+  return <Thumbnail photoId={item.thumbnailPhotoId} monogram={monogram} size={68} />;
 }

@@ -71,6 +71,15 @@ test('keeps an entry until Delete now is confirmed', async () => {
   expect(await readRecord(database, 'entry', entry.id)).toBeDefined();
 });
 
+test('names the entry in the confirmation of Delete now', async () => {
+  await deleteEntry(database, entry.id);
+  await renderApp(services, paths.recentlyDeleted);
+
+  await pressButton('Delete now: Glued rib 4');
+
+  expect(await screen.findByText('Delete “Glued rib 4” for good?')).toBeOnTheScreen();
+});
+
 test('purges an entry when Delete now is confirmed', async () => {
   await deleteEntry(database, entry.id);
   await renderApp(services, paths.recentlyDeleted);
