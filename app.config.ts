@@ -23,6 +23,18 @@ function getSummaryServer(): { url: string; providerName: string } | undefined {
   return { url: variables.SUMMARY_SERVER_URL, providerName: variables.SUMMARY_PROVIDER_NAME };
 }
 
+/** Apple's reason codes for the APIs that need one. SQLite and expo-widgets declare none. */
+const REASONS_BY_API_CATEGORY = {
+  // The app's own defaults, and the app group's, which hold the widgets' timelines.
+  UserDefaults: ['CA92.1', '1C8F.1'],
+  // Files in the app's containers, and an archive that the user picks.
+  FileTimestamp: ['C617.1', '3B52.1'],
+  // The free space check before an export or a restore.
+  DiskSpace: ['E174.1'],
+  // Timers and animations.
+  SystemBootTime: ['35F9.1'],
+};
+
 const config: ExpoConfig = {
   name: isDevelopmentVariant ? 'Benchlight Dev' : 'Benchlight',
   slug: 'benchlight',
@@ -35,6 +47,15 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(
+        ([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        }),
+      ),
+    },
   },
   android: {
     package: applicationId,
@@ -56,6 +77,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
+    // Registers the icon font at launch. Otherwise iOS draws its first screen without icons.
+    '@react-native-vector-icons/ionicons',
     'expo-localization',
     'expo-sqlite',
     [
@@ -77,6 +100,8 @@ const config: ExpoConfig = {
     ],
     './plugins/withWidgets',
     './plugins/withBackupRules',
+    './plugins/withPortraitPhones',
+    './plugins/withOptionalCamera',
   ],
 };
 

@@ -1,6 +1,7 @@
 const { withPlugins } = require('expo/config-plugins');
 
 const withoutPushCapabilities = require('./withoutPushCapabilities');
+const withWidgetPrivacyManifest = require('./withWidgetPrivacyManifest');
 const { kinds } = require('../locales/en/widgets.json');
 
 /** Android's shortest period. An update after midnight removes the "Today" label. */
@@ -28,6 +29,7 @@ const WIDGETS = [
 const ANDROID_FONTS = [
   'cormorant-garamond/500Medium_Italic/CormorantGaramond_500Medium_Italic.ttf',
   'cormorant-garamond/600SemiBold/CormorantGaramond_600SemiBold.ttf',
+  'cormorant-infant/600SemiBold/CormorantInfant_600SemiBold.ttf',
   'dm-sans/400Regular/DMSans_400Regular.ttf',
   'dm-sans/500Medium/DMSans_500Medium.ttf',
   'dm-sans/600SemiBold/DMSans_600SemiBold.ttf',
@@ -64,8 +66,9 @@ function getAndroidOptions() {
 
 module.exports = function withWidgets(config) {
   return withPlugins(config, [
-    // Mods run in reverse order, so this one sees what expo-widgets has added.
+    // Mods run in reverse order, so these two see what expo-widgets has added.
     withoutPushCapabilities,
+    withWidgetPrivacyManifest,
     ['expo-widgets', getIosOptions(config.ios.bundleIdentifier)],
     ['react-native-android-widget', getAndroidOptions()],
   ]);

@@ -8,6 +8,7 @@ import { WIDGET_NAMES } from '@/models/widgetSnapshot';
 import { assertFileContains } from './assertFileContains';
 
 const EXTENSION_DIRECTORY = 'ios/ExpoWidgetsTarget';
+const APP_GROUP_DEFAULTS_REASON = '1C8F.1';
 
 const EXPECTED_USAGE_DESCRIPTIONS = [
   'NSCameraUsageDescription',
@@ -40,8 +41,16 @@ export function checkIosProject(projectName: string, bundleId: string, scheme: s
     assertFileContains(projectPath, `${widgetName}.swift`);
   }
 
+  for (const directory of [`ios/${projectName}`, EXTENSION_DIRECTORY]) {
+    assertFileContains(`${directory}/PrivacyInfo.xcprivacy`, APP_GROUP_DEFAULTS_REASON);
+  }
+
   const infoPath = `ios/${projectName}/Info.plist`;
-  const permissionKeys = Object.keys(readPlist(infoPath)).filter((key) =>
+  const info = readPlist(infoPath);
+  assert.deepEqual(info.UIAppFonts, ['Ionicons.ttf']);
+  assert.deepEqual(info.UISupportedInterfaceOrientations, ['UIInterfaceOrientationPortrait']);
+  assert.match(String(info['UISupportedInterfaceOrientations~ipad']), /Landscape/);
+  const permissionKeys = Object.keys(info).filter((key) =>
     /UsageDescription|LiveActivities|UIBackgroundModes/.test(key),
   );
   assert.deepEqual(permissionKeys.sort(), EXPECTED_USAGE_DESCRIPTIONS);
