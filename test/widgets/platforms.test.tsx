@@ -1,4 +1,7 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
 
 import { imageEncoder } from '@/platform/photos/imageEncoder';
 import { createTestServices } from '@/test/support/createTestServices';
@@ -69,6 +72,8 @@ if (isIos) {
   );
   const storyWidget = buildWidgetInfo('StoryProgress');
 
+  beforeEach(() => AndroidWidget.finishWidgetConfiguration.mockClear());
+
   function openConfigurationScreen() {
     const { ConfigurationScreen } = getAndroidEntryPoints();
     render(<ConfigurationScreen widgetInfo={storyWidget} />);
@@ -98,6 +103,19 @@ if (isIos) {
     expect(urls).toHaveLength(2);
   });
 
+  test('the build bundles every font of Story Progress', async () => {
+    const { services, story, addEntry } = await createWidgetJournal();
+    await addEntry({ storyIds: [story.id] });
+    await selectWidgetStory(services, story.id);
+    const pluginSource = readFileSync('plugins/withWidgets.js', 'utf8');
+
+    const { nodes } = await publishAndRender(services, 'StoryProgress');
+
+    const fontFamilies = nodes.flatMap(({ props }) => props.fontFamily ?? []);
+    expect(fontFamilies).toContain('CormorantInfant_600SemiBold');
+    expect(fontFamilies.filter((family) => !pluginSource.includes(`/${family}.ttf`))).toEqual([]);
+  });
+
   test('choosing a story in the configuration screen draws it and places the widget', async () => {
     await publishWidgets((await createWidgetJournal()).services);
     openConfigurationScreen();
@@ -120,6 +138,32 @@ if (isIos) {
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
     expect(AndroidWidget.finishWidgetConfiguration).toHaveBeenLastCalledWith(
+      storyWidget.widgetId,
+      'cancel',
+    );
+  });
+
+  test('a double tap on a story finishes the configuration activity once', async () => {
+    await publishWidgets((await createWidgetJournal()).services);
+    openConfigurationScreen();
+    const storyRow = await screen.findByRole('radio', { name: /^Wiring/ });
+
+    fireEvent.press(storyRow);
+    fireEvent.press(storyRow);
+    await act(() => jest.advanceTimersByTimeAsync(50));
+
+    expect(AndroidWidget.finishWidgetConfiguration).toHaveBeenCalledTimes(1);
+  });
+
+  test('Back cancels the configuration screen although the app also handles Back', async () => {
+    const appSubscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    openConfigurationScreen();
+    await screen.findByText('No stories yet');
+
+    DeviceEventEmitter.emit('hardwareBackPress');
+    appSubscription.remove();
+
+    expect(AndroidWidget.finishWidgetConfiguration).toHaveBeenCalledWith(
       storyWidget.widgetId,
       'cancel',
     );

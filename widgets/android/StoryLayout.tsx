@@ -10,6 +10,8 @@ import { CoverImage, Dot, Label, Spacer } from './elements';
 import { getClickAction, type LayoutProps, WIDGET_PADDING } from './layoutProps';
 
 const UNIT_SIZE = 13;
+/** Each font's extent below the baseline, in em. */
+const DESCENTS = { numerals: 0.287, unit: 0.31 };
 const PHOTO_MARGIN = 6;
 const PHOTO_WIDTH_RATIO = 0.36;
 
@@ -21,13 +23,17 @@ function Headline({ story, colors, family, isCompact }: StoryLayoutProps): React
   if (!story.isStarted) {
     return <Label text={story.headline} variant="title" fontSize={23} color={colors.textPrimary} />;
   }
-  const fontSize = isCompact || story.headline.length > 3 ? 25 : 44;
+  const fontSize = isCompact || story.headline.length > 3 ? 26 : 46;
+  const baselineOffset = DESCENTS.numerals * fontSize - DESCENTS.unit * UNIT_SIZE;
   return (
     <FlexWidget style={{ flexDirection: 'row', alignItems: 'flex-end' }}>
-      {/* Sans-serif, because the library cannot enable the serif font's lining numerals. */}
-      <Label text={story.headline} fontSize={fontSize} color={colors.textPrimary} />
-      {/* The margin aligns the baselines: the font's descent is 0.31 em. */}
-      <FlexWidget style={{ marginLeft: 5, marginBottom: 0.31 * (fontSize - UNIT_SIZE) }}>
+      <Label
+        text={story.headline}
+        variant="numerals"
+        fontSize={fontSize}
+        color={colors.textPrimary}
+      />
+      <FlexWidget style={{ marginLeft: 5, marginBottom: baselineOffset }}>
         <Label
           text={story.captions[family].unit}
           fontSize={UNIT_SIZE}

@@ -16,6 +16,8 @@ import type { WidgetSize } from './layoutProps';
 
 const TEXT_STYLES = {
   title: { fontFamily: fonts.serif, fontSize: 19 },
+  // The library cannot enable the serif's lining numerals, which this variant has by default.
+  numerals: { fontFamily: 'CormorantInfant_600SemiBold', fontSize: 19 },
   monogram: { fontFamily: fonts.serifItalic, fontSize: 19 },
   caption: { fontFamily: fonts.sans, fontSize: 12 },
   capitals: { fontFamily: fonts.sansSemiBold, fontSize: 11, letterSpacing: 1 },

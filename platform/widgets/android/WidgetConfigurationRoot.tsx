@@ -1,6 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { once } from 'es-toolkit';
+import { type ReactElement, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -21,6 +23,17 @@ export function WidgetConfigurationRoot({
   setResult,
 }: WidgetConfigurationScreenProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
+  // The native setResult dereferences the current activity, which is null once this one finishes.
+  const [finishActivity] = useState(() => once(setResult));
+
+  // The app may be mounted in the same runtime, where its navigator would consume Back.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      finishActivity('cancel');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [finishActivity]);
 
   async function loadConfiguration(): Promise<WidgetConfiguration> {
     return { snapshot: await readSnapshot(), storyId: await readStoryId(widgetInfo.widgetId) };
@@ -29,7 +42,7 @@ export function WidgetConfigurationRoot({
   async function saveStoryId(storyId: string): Promise<void> {
     await writeStoryId(widgetInfo.widgetId, storyId);
     renderWidget(await renderPlacedWidget(await readSnapshot(), widgetInfo));
-    setResult('ok');
+    finishActivity('ok');
   }
 
   return (
@@ -39,7 +52,7 @@ export function WidgetConfigurationRoot({
           <WidgetConfigurationScreen
             loadConfiguration={loadConfiguration}
             saveStoryId={saveStoryId}
-            onCancel={() => setResult('cancel')}
+            onCancel={() => finishActivity('cancel')}
           />
         </QueryClientProvider>
       </I18nextProvider>
