@@ -2,14 +2,23 @@ import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/r
 
 import type { Database } from '@/services/database/database';
 
+import { useIsVisible } from './useIsVisible';
 import { useServices } from './useServices';
 
-/** A database query that runs again whenever any record changes, locally or through a merge. */
+/**
+ * A database query that runs again whenever any record changes, locally or through a merge. In a
+ * hidden screen or tab it keeps its data, and runs again once that is visible.
+ */
 export function useRecordQuery<Data>(
   key: readonly unknown[],
   readData: (database: Database) => Promise<Data>,
-  options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
+  options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn' | 'enabled'>,
 ): UseQueryResult<Data> {
   const { database } = useServices();
-  return useQuery({ ...options, queryKey: ['records', ...key], queryFn: () => readData(database) });
+  return useQuery({
+    ...options,
+    queryKey: ['records', ...key],
+    queryFn: () => readData(database),
+    enabled: useIsVisible(),
+  });
 }

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { ChoiceRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/sheet/Sheet';
-import { SheetBody } from '@/components/ui/sheet/SheetBody';
 import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
+import { SheetRowGroup } from '@/components/ui/sheet/SheetRowGroup';
 import { useProjects } from '@/hooks/journalQueries';
 import { getInitial } from '@/utils/text';
 
@@ -28,7 +27,7 @@ function ProjectChoices({
   return (
     <QueryContent query={useProjects()}>
       {(projects) => (
-        <RowGroup>
+        <SheetRowGroup>
           {onSelectAll && (
             <ChoiceRow
               role="radio"
@@ -58,7 +57,7 @@ function ProjectChoices({
               onPress={() => onSelectProject(project.id)}
             />
           ))}
-        </RowGroup>
+        </SheetRowGroup>
       )}
     </QueryContent>
   );
@@ -79,9 +78,7 @@ export function ProjectPickerSheet({
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
       <SheetHeader title={title} />
-      <SheetBody>
-        <ProjectChoices {...choicesProps} />
-      </SheetBody>
+      <ProjectChoices {...choicesProps} />
     </Sheet>
   );
 }

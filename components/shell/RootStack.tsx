@@ -8,6 +8,8 @@ import { useDeviceState } from '@/hooks/useDeviceState';
 import { useOpenSheetCount } from '@/hooks/useSheetPresentation';
 import { getNewEntryPath, type NewEntryParameters } from '@/utils/routes';
 
+import { StackScene } from './StackScene';
+
 // Editors are cards, not native modals, which would cover the sheets that the root hosts.
 const EDITOR_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
@@ -52,6 +54,7 @@ export function RootStack(): ReactNode {
           ...OPTIONS_BY_ROUTE[route.name],
           ...(isReducedMotion && REDUCED_MOTION_OPTIONS),
         })}
+        screenLayout={({ children }) => <StackScene>{children}</StackScene>}
       >
         <Stack.Screen name="entry/new" dangerouslySingular={getNewEntryScreenId} />
       </Stack>

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { VisibilityScope } from '@/components/ui/VisibilityScope';
 import { durations } from '@/constants/theme';
 
 /** The tabs share one background, so an unselected tab must not show through the selected one. */
@@ -14,7 +15,11 @@ export function TabScene({
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: isSelected ? withTiming(1, { duration: durations.medium }) : 0,
   }));
-  return <Animated.View style={[styles.scene, fadeStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.scene, fadeStyle]}>
+      <VisibilityScope isVisible={isSelected}>{children}</VisibilityScope>
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({ scene: { flex: 1 } });

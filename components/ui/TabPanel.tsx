@@ -10,6 +10,8 @@ import Animated, {
 import { durations } from '@/constants/theme';
 import { ScrollOffsetContext, useScrollOffset } from '@/hooks/useScreenScroll';
 
+import { VisibilityScope } from './VisibilityScope';
+
 interface TabPanelProps extends PropsWithChildren {
   isSelected: boolean;
   /** The distance from the top of the parent, which the panel otherwise fills. */
@@ -40,7 +42,9 @@ export function TabPanel({ isSelected, top = 0, children }: TabPanelProps): Reac
       aria-hidden={!isSelected}
       style={[StyleSheet.absoluteFill, { top }, !isSelected && styles.unselected, fadeStyle]}
     >
-      <ScrollOffsetContext value={panelOffset}>{hasContent && children}</ScrollOffsetContext>
+      <ScrollOffsetContext value={panelOffset}>
+        <VisibilityScope isVisible={isSelected}>{hasContent && children}</VisibilityScope>
+      </ScrollOffsetContext>
     </Animated.View>
   );
 }

@@ -5,6 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
+import { useIsVisible } from '@/hooks/useIsVisible';
 import { useServices } from '@/hooks/useServices';
 import type { SearchPage, SearchResults } from '@/models/searchResults';
 import { searchEntries, type SearchQuery } from '@/services/journal/searchEntries';
@@ -20,6 +21,7 @@ function joinPages({ pages }: InfiniteData<SearchPage>): SearchResults {
 /** The previous results stay available while the next search runs. No terms run no search. */
 export function useSearchResults(query: SearchQuery): UseInfiniteQueryResult<SearchResults> {
   const { database } = useServices();
+  const isVisible = useIsVisible();
   const hasTerms = query.terms.length > 0;
   return useInfiniteQuery({
     queryKey: ['records', 'search', query],
@@ -27,7 +29,7 @@ export function useSearchResults(query: SearchQuery): UseInfiniteQueryResult<Sea
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     select: joinPages,
-    enabled: hasTerms,
+    enabled: hasTerms && isVisible,
     placeholderData: hasTerms ? keepPreviousData : undefined,
     // Hits hold whole notes, and every keystroke is another query.
     gcTime: 0,
