@@ -34,5 +34,8 @@ const logicProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which doubles the duration on two cores.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
 };
