@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { BrowserEditorView } from './browser/BrowserEditorView';
+import { emulateFontScale } from './browser/emulateFontScale';
 import { openBrowserPhotoDirectory } from './browser/openBrowserPhotoDirectory';
 import { createDevServices } from './createDevServices';
 import { devOptions, getLaunchParameter } from './devOptions';
@@ -32,6 +33,8 @@ export async function createDevApp(): Promise<ComponentType> {
     await seedScenario(scenarioName, services, photoDirectory);
   }
   if (!isBrowser) await registerDevMenu();
+  const fontScale = getLaunchParameter('fontScale', ['1.3', '1.5', '2']);
+  if (fontScale) emulateFontScale(Number(fontScale));
 
   // For Playwright, to change screens without a reload and to set up states that no screen creates.
   Object.assign(globalThis, { pushRoute: router.push, devDatabase: services.database });
