@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/sheet/Sheet';
-import { SheetBody } from '@/components/ui/sheet/SheetBody';
 import { SheetFooter } from '@/components/ui/sheet/SheetFooter';
 import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
+import { SheetRowGroup } from '@/components/ui/sheet/SheetRowGroup';
 import { useDurationFormatter } from '@/hooks/obstacles/useDurationFormatter';
 import { useObstacles } from '@/hooks/obstacles/useObstacles';
 
@@ -44,25 +43,23 @@ export function ObstaclePickerSheet({
           subtitle={isEmpty ? t('obstacles.picker.emptySubtitle') : t('obstacles.picker.subtitle')}
         />
         {!isEmpty && (
-          <SheetBody>
-            <QueryContent query={query}>
-              {(obstacles) => (
-                <RowGroup>
-                  {obstacles.map((obstacle) => (
-                    <ChoiceRow
-                      key={obstacle.id}
-                      role="checkbox"
-                      title={obstacle.title}
-                      subtitle={formatDuration(obstacle)}
-                      leading={<ObstacleIcon state={obstacle.state} />}
-                      isChecked={selectedIds.includes(obstacle.id)}
-                      onPress={() => onChange(xor(selectedIds, [obstacle.id]))}
-                    />
-                  ))}
-                </RowGroup>
-              )}
-            </QueryContent>
-          </SheetBody>
+          <QueryContent query={query}>
+            {(obstacles) => (
+              <SheetRowGroup>
+                {obstacles.map((obstacle) => (
+                  <ChoiceRow
+                    key={obstacle.id}
+                    role="checkbox"
+                    title={obstacle.title}
+                    subtitle={formatDuration(obstacle)}
+                    leading={<ObstacleIcon state={obstacle.state} />}
+                    isChecked={selectedIds.includes(obstacle.id)}
+                    onPress={() => onChange(xor(selectedIds, [obstacle.id]))}
+                  />
+                ))}
+              </SheetRowGroup>
+            )}
+          </QueryContent>
         )}
         <SheetFooter>
           <Button

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { SheetList } from '@/components/ui/sheet/SheetList';
@@ -143,6 +144,15 @@ describe('with Pro', () => {
     await advanceTime();
 
     expect(screen.UNSAFE_getByType(SheetList).props.data).toHaveLength(60);
+  });
+
+  test('the Entry Editor’s picker mounts only some of 100 obstacles', async () => {
+    for (const index of range(100)) await addObstacle({ title: `Obstacle ${index}` });
+    await renderEditor(services, getEntryEditorPath((await addEntry()).id));
+
+    await pressButton('Link an obstacle');
+
+    expect(screen.getAllByRole('checkbox').length).toBeLessThan(40);
   });
 
   test('an obstacle created in the Entry Editor is linked on Save', async () => {
