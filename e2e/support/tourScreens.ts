@@ -122,6 +122,7 @@ async function tourUpgrade(page, visitScreen) {
 
 async function tourDeletion(page, visitScreen) {
   await pressButton(page, 'Delete entry');
+  await getButton(page, 'Keep entry').waitFor();
   await visitScreen('confirmation');
   await pressButton(page, 'Delete');
   await getButton(page, 'Undo').waitFor();

@@ -8,18 +8,16 @@ import { useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, radii, sizes, spacing } from '@/constants/theme';
-import { createStyleHook } from '@/hooks/theme/createStyleHook';
+import { durations, sizes, spacing } from '@/constants/theme';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useSheetPresentation } from '@/hooks/useSheetPresentation';
-import { applyAlpha } from '@/utils/color';
 
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetContainer } from './SheetContainer';
 import { SheetContext } from './SheetContext';
+import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './SheetDecorations';
 
 const MAX_HEIGHT_RATIO = 0.85;
-const HANDLE_HEIGHT = 20;
 // Larger than the platforms' scroll threshold, so that a scrollable body takes the gesture first.
 const DRAG_THRESHOLD: [number, number] = [-18, 18];
 const ANIMATION = { duration: durations.long, easing: Easing.out(Easing.exp) };
@@ -46,7 +44,6 @@ function PresentedSheet({
   canSwipeToClose = true,
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactNode {
-  const styles = useStyles();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
@@ -73,6 +70,8 @@ function PresentedSheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       animationConfigs={ANIMATION}
       enablePanDownToClose={canSwipeToClose}
@@ -81,9 +80,8 @@ function PresentedSheet({
       backdropComponent={renderBackdrop}
       containerComponent={renderContainer}
       style={{ marginHorizontal: Math.max(0, (window.width - sizes.sheetWidth) / 2) }}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetView>
         <View role="dialog" aria-modal onAccessibilityEscape={requestClose} style={contentStyle}>
@@ -93,15 +91,3 @@ function PresentedSheet({
     </BottomSheetModal>
   );
 }
-
-const useStyles = createStyleHook(({ palette }) => ({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: palette.surfaceRaised,
-    boxShadow: `0 -1px 0 ${applyAlpha(palette.accent, 0.3)}`,
-  },
-  handle: { height: HANDLE_HEIGHT, padding: 0, justifyContent: 'center' },
-  handleIndicator: { width: 42, height: 4, backgroundColor: applyAlpha(palette.textPrimary, 0.22) },
-}));
