@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { SheetBody } from '@/components/ui/sheet/SheetBody';
 import { SheetFooter } from '@/components/ui/sheet/SheetFooter';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface ArchiveStepProps extends PropsWithChildren {
   icon?: IconName;
@@ -24,9 +25,7 @@ export function ArchiveStep({
   children,
 }: ArchiveStepProps): ReactNode {
   // A step replaces the previous one inside an open sheet, which a screen reader does not notice.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <>

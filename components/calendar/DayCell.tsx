@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
-import { radii } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, radii } from '@/constants/theme';
 import { playHaptic } from '@/hooks/playHaptic';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useTheme } from '@/hooks/theme/useTheme';
@@ -54,6 +54,7 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps): ReactNode {
         <AppText
           variant={hasEntries ? 'button' : 'body'}
           color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={hasEntries && { color: getNumeralColor(palette, shade) }}
         >
           {formatNumber(day.dayOfMonth)}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/sheet/Sheet';
@@ -44,7 +43,6 @@ export function MonthSheet({
   function moveByMonths(monthCount: number): void {
     const monthStart = addLocalMonths(selection.monthStart, monthCount);
     playHaptic('selection');
-    AccessibilityInfo.announceForAccessibility(formatDate(monthStart, 'monthWithYear'));
     onSelect({ monthStart, localDate: null });
   }
 

@@ -11,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { useEntryCounts } from '@/hooks/calendar/useEntryCounts';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { type CalendarSelection, getYear } from '@/models/calendar';
 import type { ProjectOverview } from '@/models/project';
 
@@ -22,6 +23,7 @@ const MAX_CONTENT_WIDTH = 1100;
 
 export function YearCalendar({ projects }: { projects: ProjectOverview[] }): ReactNode {
   const { today } = useFormatter();
+  const flexWrap = useIsLargeText() ? 'wrap' : 'nowrap';
   const isFocused = useIsFocused();
   const { paddingHorizontal } = useContentPadding(MAX_CONTENT_WIDTH);
   const contentWidth = useWindowDimensions().width - 2 * paddingHorizontal;
@@ -41,7 +43,7 @@ export function YearCalendar({ projects }: { projects: ProjectOverview[] }): Rea
   return (
     <>
       <ScreenScrollView maxContentWidth={MAX_CONTENT_WIDTH}>
-        <View style={styles.controls}>
+        <View style={[styles.controls, { flexWrap }]}>
           <YearStepper year={year} onChange={setYear} />
           <ProjectFilter projectId={projectId} onChange={setSelectedProjectId} />
         </View>

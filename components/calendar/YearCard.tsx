@@ -1,7 +1,7 @@
 import { chunk, sumBy } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -20,10 +20,13 @@ import { ShadeLegend } from './ShadeLegend';
 
 const CARD_BORDER_WIDTH = 1;
 
-function getGridLayout(cardWidth: number): { columnCount: number; gap: number } {
-  if (cardWidth >= 900) return { columnCount: 6, gap: spacing.xxl };
-  if (cardWidth >= 560) return { columnCount: 4, gap: spacing.xxl };
-  return { columnCount: 3, gap: spacing.lg };
+function getGridLayout(
+  cardWidth: number,
+  windowHeight: number,
+): { columnCount: number; gap: number } {
+  if (cardWidth < 560) return { columnCount: 3, gap: spacing.lg };
+  if (cardWidth < windowHeight) return { columnCount: 3, gap: spacing.xxxl };
+  return { columnCount: cardWidth < 900 ? 4 : 6, gap: spacing.xxl };
 }
 
 interface YearCardProps extends YearEntryCounts {
@@ -44,7 +47,7 @@ export const YearCard = memo(function YearCard({
   const firstWeekday = useDeviceState((state) => state.firstWeekday);
   const months = createCalendarYear(year, { entryCounts, firstWeekday });
   const entryCount = sumBy(months, (month) => month.entryCount);
-  const { columnCount, gap } = getGridLayout(width);
+  const { columnCount, gap } = getGridLayout(width, useWindowDimensions().height);
   const monthWidth = (width - 2 * CARD_BORDER_WIDTH - (columnCount + 1) * gap) / columnCount;
 
   return (

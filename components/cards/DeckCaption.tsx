@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { UserText } from '@/components/ui/UserText';
 import type { NoteExcerpt } from '@/models/note';
 
 interface DeckCaptionProps {
@@ -16,18 +16,18 @@ export function DeckCaption({
   return (
     <>
       {title ? (
-        <AppText variant={isCompact ? 'heading' : 'title'} numberOfLines={isCompact ? 1 : 2}>
+        <UserText variant={isCompact ? 'heading' : 'title'} numberOfLines={isCompact ? 1 : 2}>
           {title}
-        </AppText>
+        </UserText>
       ) : null}
       {preview ? (
-        <AppText
+        <UserText
           variant={isCompact ? 'bodySmall' : 'body'}
           color={title ? 'textSecondary' : 'textPrimary'}
           numberOfLines={isCompact ? 1 : 3}
         >
           {preview}
-        </AppText>
+        </UserText>
       ) : null}
     </>
   );

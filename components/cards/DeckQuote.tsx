@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, spacing, typography } from '@/constants/theme';
+import { UserText } from '@/components/ui/UserText';
+import { MAX_BAR_FONT_SCALE, spacing, typography } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import type { NoteExcerpt } from '@/models/note';
+import { getMaxFontScale } from '@/utils/getMaxFontScale';
 
 interface DeckQuoteProps {
   excerpt: NoteExcerpt;
@@ -18,26 +19,27 @@ export function DeckQuote({ excerpt: { title, preview }, isCompact }: DeckQuoteP
   const [height, setHeight] = useState(0);
   const [headingHeight, setHeadingHeight] = useState(0);
   const variant = isCompact ? 'quote' : 'quoteLarge';
-  const lineHeight = Number(typography[variant].lineHeight) * Math.min(fontScale, MAX_FONT_SCALE);
+  const lineHeight =
+    Number(typography[variant].lineHeight) * Math.min(fontScale, getMaxFontScale(variant));
   const lineCount = Math.max(1, Math.floor((height - headingHeight) / lineHeight));
 
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.body}>
       <View onLayout={({ nativeEvent }) => setHeadingHeight(nativeEvent.layout.height)}>
         {title ? (
-          <AppText
+          <UserText
             variant={isCompact ? 'title' : 'display'}
             numberOfLines={isCompact ? 2 : 3}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
-          </AppText>
+          </UserText>
         ) : null}
         <View style={styles.rule} />
       </View>
-      <AppText variant={variant} numberOfLines={height > 0 ? lineCount : undefined}>
+      <UserText variant={variant} numberOfLines={height > 0 ? lineCount : undefined}>
         {preview}
-      </AppText>
+      </UserText>
     </View>
   );
 }

@@ -25,6 +25,7 @@ export function DraftWarning({ session }: { session: DraftSession }): ReactNode 
   return (
     <View style={{ paddingHorizontal, paddingBottom: spacing.sm }}>
       <Banner
+        isFixed
         tone="danger"
         icon="alert-circle-outline"
         title={storeError ? getErrorMessage(storeError) : t('errors.noteTooLong')}

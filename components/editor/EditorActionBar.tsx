@@ -47,5 +47,5 @@ export function EditorActionBar({ picker, exit }: EditorActionBarProps): ReactNo
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  saveButton: { flex: 1 },
+  saveButton: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -75,10 +75,15 @@ export function PhotoLimitTile({ size }: TileProps): ReactNode {
   return (
     <View accessible style={[styles.tile, { flexGrow: 1, flexBasis: 2 * size, minHeight: size }]}>
       <Icon name="information-circle-outline" size={18} color="accent" />
-      <AppText variant="captionMedium" align="center">
+      <AppText variant="captionMedium" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t('errors.photoLimit')}
       </AppText>
-      <AppText variant="caption" color="textTertiary" align="center">
+      <AppText
+        variant="caption"
+        color="textTertiary"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {t('editor.photos.limitHint')}
       </AppText>
     </View>

@@ -9,6 +9,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { spacing } from '@/constants/theme';
 import { useEntryView } from '@/hooks/entry/useEntryView';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePaneWidth } from '@/hooks/usePaneWidth';
 import { ScrollOffsetContext } from '@/hooks/useScreenScroll';
 import { useSettings } from '@/hooks/useSettings';
@@ -32,7 +33,8 @@ interface EntryPaneProps {
 export function EntryPane({ entryId, onSelectEntry, onDeleted }: EntryPaneProps): ReactNode {
   const { formatDate, formatTime } = useFormatter();
   const insets = useSafeAreaInsets();
-  const isWide = usePaneWidth() >= MIN_WIDTH_FOR_SIDEBAR;
+  const isLargeText = useIsLargeText();
+  const isWide = usePaneWidth() >= MIN_WIDTH_FOR_SIDEBAR && !isLargeText;
   const listOrder = useSettings((settings) => settings.timelineOrder);
   const { query, deleteWithUndo } = useEntryView(entryId, onDeleted);
   // The screen's own scroll offset belongs to the list pane.

@@ -7,8 +7,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useEntryView } from '@/hooks/entry/useEntryView';
 import { navigateBack } from '@/hooks/navigateBack';
+import { useBarWidth } from '@/hooks/useBarWidth';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { DateStyle } from '@/models/formatter';
 import type { LocalDate } from '@/models/localDate';
 
 import { DeleteEntryButton } from './DeleteEntryButton';
@@ -16,19 +16,24 @@ import { EditEntryButton } from './EditEntryButton';
 import { EntryContent } from './EntryContent';
 import { EntryPager } from './EntryPager';
 
+const MIN_WIDTH_FOR_FULL_DATE = 320;
+
 /** Changes the current route, so that Back leaves Entry View after any number of steps. */
 function selectEntry(entryId: string): void {
   router.setParams({ entryId });
 }
 
-/** A date of another year includes that year, which leaves no room for full names. */
-function getTitleStyle(localDate: LocalDate, today: LocalDate): DateStyle {
-  return localDate.slice(0, 4) === today.slice(0, 4) ? 'longWithWeekday' : 'shortWithWeekday';
-}
-
 export function EntryScreen({ entryId }: { entryId: string }): ReactNode {
   const { formatDate, formatTime, today } = useFormatter();
   const { query, deleteWithUndo } = useEntryView(entryId, navigateBack);
+  const barWidth = useBarWidth();
+
+  function formatTitle(localDate: LocalDate): string {
+    // A date of another year includes that year, which leaves no room for full names.
+    const isCurrentYear = localDate.slice(0, 4) === today.slice(0, 4);
+    const hasFullNames = isCurrentYear && barWidth >= MIN_WIDTH_FOR_FULL_DATE;
+    return formatDate(localDate, hasFullNames ? 'longWithWeekday' : 'shortWithWeekday');
+  }
 
   return (
     <Screen>
@@ -36,7 +41,7 @@ export function EntryScreen({ entryId }: { entryId: string }): ReactNode {
         {(entry) => (
           <>
             <ScreenHeader
-              title={formatDate(entry.localDate, getTitleStyle(entry.localDate, today))}
+              title={formatTitle(entry.localDate)}
               subtitle={`${formatTime(entry)} · ${entry.projectName}`}
               trailing={<DeleteEntryButton entry={entry} onConfirm={deleteWithUndo} />}
             />

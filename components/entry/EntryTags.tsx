@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EntryObstacles } from '@/components/obstacles/EntryObstacles';
+import { DayNumber } from '@/components/timeline/DayNumber';
 import { AppPressable } from '@/components/ui/AppPressable';
-import { AppText } from '@/components/ui/AppText';
 import { StoryChip } from '@/components/ui/StoryChip';
 import { sizes, spacing } from '@/constants/theme';
 import type { EntryDetail } from '@/models/entry';
@@ -34,9 +34,7 @@ export function EntryTags({ entry }: { entry: EntryDetail }): ReactNode {
       </View>
       {dayNumber !== null && (
         <View style={styles.item}>
-          <AppText variant="label" color="accent">
-            {t('common.dayNumber', { count: dayNumber })}
-          </AppText>
+          <DayNumber dayNumber={dayNumber} />
         </View>
       )}
     </View>

@@ -37,7 +37,8 @@ export function NoteRowView({ row }: { row: NoteRow }): ReactNode {
           aria-hidden={marker === 'bullet'}
           variant="bodyLarge"
           color="accent"
-          style={[styles.marker, styles[direction], marker === 'bullet' && styles.bullet]}
+          direction={direction}
+          style={[styles.marker, marker === 'bullet' && styles.bullet]}
         >
           {marker === 'bullet' ? '•' : `${formatNumber(marker)}.`}
         </AppText>
@@ -47,7 +48,7 @@ export function NoteRowView({ row }: { row: NoteRow }): ReactNode {
           selectable
           role={kind === 'paragraph' || kind === 'code' ? undefined : 'heading'}
           variant={TEXT_VARIANTS[kind]}
-          style={styles[direction]}
+          direction={direction}
         >
           {content.map((node, index) => (
             <NoteSpan key={index} node={node} rowKind={kind} />
@@ -78,6 +79,4 @@ const useStyles = createStyleHook(({ palette }) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  ltr: { writingDirection: 'ltr', textAlign: 'left' },
-  rtl: { writingDirection: 'rtl', textAlign: 'right' },
 }));

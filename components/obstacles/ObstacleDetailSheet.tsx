@@ -11,8 +11,10 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/sheet/Sheet';
 import { SheetBody } from '@/components/ui/sheet/SheetBody';
 import { SheetFooter } from '@/components/ui/sheet/SheetFooter';
-import { spacing } from '@/constants/theme';
+import { UserText } from '@/components/ui/UserText';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 import { useDurationFormatter } from '@/hooks/obstacles/useDurationFormatter';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProGate } from '@/hooks/useProGate';
 import { toLocalDate } from '@/models/localDate';
@@ -46,13 +48,19 @@ export function ObstacleDetailSheet({
     openedDate < today && t('obstacles.openedOn', { date: formatDate(openedDate, 'short') }),
     formatDuration(obstacle),
   ]);
+  useAnnouncement(title);
 
   // The title is in the body because SheetHeader would truncate a long one.
   return (
     <Sheet isOpen onClose={onClose}>
       <View style={styles.header}>
         <ObstacleIcon state={state} size={16} />
-        <AppText variant="label" color="accent" style={styles.flexible}>
+        <AppText
+          variant="label"
+          color="accent"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.flexible}
+        >
           {t(`obstacles.states.${state}`)}
         </AppText>
         <IconButton
@@ -64,17 +72,17 @@ export function ObstacleDetailSheet({
       </View>
       <SheetBody style={styles.body}>
         <View style={styles.title}>
-          <AppText role="heading" variant="title">
+          <UserText role="heading" variant="title">
             {title}
-          </AppText>
+          </UserText>
           <AppText variant="caption" color="textTertiary">
             {dates.join('\n')}
           </AppText>
         </View>
         {detail ? (
-          <AppText selectable color="textSecondary">
+          <UserText selectable color="textSecondary">
             {detail}
-          </AppText>
+          </UserText>
         ) : null}
         {linkedEntries.length > 0 && (
           <View>

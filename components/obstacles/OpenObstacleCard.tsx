@@ -6,6 +6,7 @@ import { Thumbnail } from '@/components/photos/Thumbnail';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { UserText } from '@/components/ui/UserText';
 import { spacing, sizes } from '@/constants/theme';
 import { useDurationFormatter } from '@/hooks/obstacles/useDurationFormatter';
 import { usePaneWidth } from '@/hooks/usePaneWidth';
@@ -35,14 +36,14 @@ export function OpenObstacleCard({ obstacle, onPress }: OpenObstacleCardProps): 
           <View style={styles.icon}>
             <ObstacleIcon state="open" size={16} />
           </View>
-          <AppText variant="heading" style={styles.title}>
+          <UserText variant="heading" style={styles.title}>
             {title}
-          </AppText>
+          </UserText>
         </View>
         {detail ? (
-          <AppText variant="bodySmall" color="textSecondary" numberOfLines={3}>
+          <UserText variant="bodySmall" color="textSecondary" numberOfLines={3}>
             {detail}
-          </AppText>
+          </UserText>
         ) : null}
       </AppPressable>
       <View style={styles.footer}>

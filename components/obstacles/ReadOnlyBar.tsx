@@ -18,6 +18,7 @@ export function ReadOnlyBar(): ReactNode {
     <ActionBar>
       <View style={styles.backing}>
         <Banner
+          isFixed
           icon="lock-closed"
           title={t('obstacles.readOnly.title')}
           message={t(`obstacles.readOnly.${status}.message`)}

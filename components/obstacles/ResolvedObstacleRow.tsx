@@ -5,6 +5,7 @@ import { CardSegment } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
 import { useDurationFormatter } from '@/hooks/obstacles/useDurationFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Obstacle } from '@/models/records';
 
 import { ObstacleIcon } from './ObstacleIcon';
@@ -24,15 +25,16 @@ export function ResolvedObstacleRow({
   onPress,
 }: ResolvedObstacleRowProps): ReactNode {
   const formatDuration = useDurationFormatter();
+  const isLargeText = useIsLargeText();
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast} style={styles.segment}>
+    <CardSegment isFirst={isFirst} isLast={isLast} style={!isLargeText && styles.segment}>
       <ListRow
         title={obstacle.title}
         subtitle={formatDuration(obstacle)}
         leading={<ObstacleIcon state="resolved" />}
         trailing={null}
         onPress={onPress}
-        style={styles.row}
+        style={!isLargeText && styles.row}
       />
       <ResolutionButton obstacle={obstacle} variant="text" />
     </CardSegment>

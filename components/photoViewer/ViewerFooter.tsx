@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
-import { spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { EntryDetail } from '@/models/entry';
 import { calculateDayNumber } from '@/models/localDate';
@@ -27,10 +27,20 @@ export function ViewerFooter({ entry, children }: ViewerFooterProps): ReactNode 
   return (
     <View style={{ paddingBottom: Math.max(insets.bottom, spacing.lg) }}>
       <View style={styles.caption}>
-        <AppText variant="heading" align="center" numberOfLines={1}>
+        <AppText
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {entry.title ?? entry.projectName}
         </AppText>
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {details.filter(Boolean).join(' · ')}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import type { ColorToken } from '@/constants/palettes';
 import { durations, MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 import { isFailedOutcome, type StoreOutcome } from '@/hooks/pro/useStoreRequest';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 function getAppearance(outcome: StoreOutcome): { icon: IconName; color: ColorToken } {
   if (isFailedOutcome(outcome)) return { icon: 'alert-circle', color: 'danger' };
@@ -20,9 +21,7 @@ export function OutcomeNotice({ outcome }: { outcome: StoreOutcome }): ReactNode
   const { icon, color } = getAppearance(outcome);
   const message = t(`pro.outcomes.${outcome}`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Animated.View entering={FadeIn.duration(durations.short)} style={styles.notice}>

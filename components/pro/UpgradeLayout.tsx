@@ -47,7 +47,13 @@ export function UpgradeLayout({
         <View style={styles.headerStart}>
           <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />
         </View>
-        <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <AppText
+          variant="label"
+          color="accent"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.productName}
+        >
           {t('pro.name')}
         </AppText>
         <View style={styles.headerEnd}>{headerAction}</View>
@@ -69,6 +75,7 @@ export function UpgradeLayout({
 const styles = StyleSheet.create({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   headerStart: { flex: 1 },
+  productName: { maxWidth: '42%' },
   headerEnd: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   content: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.xs },
   hero: { flexGrow: 1, paddingVertical: spacing.xs },

@@ -1,11 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigateBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { BenefitList } from './BenefitList';
 import { UpgradeLayout } from './UpgradeLayout';
@@ -14,9 +15,7 @@ export function UpgradeSuccess(): ReactNode {
   const { t } = useTranslation();
   const headline = t('pro.success.headline');
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(headline);
-  }, [headline]);
+  useAnnouncement(headline);
 
   return (
     <UpgradeLayout

@@ -59,7 +59,12 @@ export function CoverBanner({ project, barHeight }: CoverBannerProps): ReactNode
         >
           {project.name}
         </AppText>
-        <AppText variant="bodySmall" numberOfLines={2} style={styles.description}>
+        <AppText
+          variant="bodySmall"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.description}
+        >
           {project.description || startLabel}
         </AppText>
       </LinearGradient>

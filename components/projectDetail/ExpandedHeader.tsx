@@ -6,6 +6,7 @@ import { SummaryTile } from '@/components/summaries/SummaryTile';
 import { sizes, spacing } from '@/constants/theme';
 import { type CollapsingHeader, EXPANDED_FADE_RANGE } from '@/hooks/useCollapsingHeader';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ProjectOverview } from '@/models/project';
 
 import { CoverBanner } from './CoverBanner';
@@ -20,6 +21,7 @@ interface ExpandedHeaderProps {
 export function ExpandedHeader({ project, header }: ExpandedHeaderProps): ReactNode {
   const { expansion, isCollapsed, collapsedHeight, setExpandedHeight } = header;
   const { paddingHorizontal } = useContentPadding();
+  const flexDirection = useIsLargeText() ? 'column' : 'row';
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(expansion.get(), EXPANDED_FADE_RANGE, [0, 1], 'clamp'),
   }));
@@ -31,7 +33,7 @@ export function ExpandedHeader({ project, header }: ExpandedHeaderProps): ReactN
       style={[styles.header, { marginHorizontal: -paddingHorizontal }, fadeStyle]}
     >
       <CoverBanner project={project} barHeight={collapsedHeight} />
-      <View style={[styles.statisticsRow, { paddingHorizontal }]}>
+      <View style={[styles.statistics, { flexDirection, paddingHorizontal }]}>
         <StatisticsCard project={project} />
         <SummaryTile project={project} />
       </View>
@@ -42,8 +44,7 @@ export function ExpandedHeader({ project, header }: ExpandedHeaderProps): ReactN
 const styles = StyleSheet.create({
   // The margin leaves room for the tab bar, which overlays the list.
   header: { marginBottom: sizes.touchTarget + spacing.sm },
-  statisticsRow: {
-    flexDirection: 'row',
+  statistics: {
     gap: spacing.sm,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,

@@ -11,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { useActivityDays } from '@/hooks/journalQueries';
 import { useProjectLabels } from '@/hooks/projects/useProjectLabels';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { calculateDayNumber } from '@/models/localDate';
 import type { ProjectOverview } from '@/models/project';
 import { getProjectPath } from '@/utils/routes';
@@ -22,14 +23,15 @@ export function FeaturedCard({ project }: { project: ProjectOverview }): ReactNo
   const { today } = useFormatter();
   const { accessibilityLabel, startLabel, lastEntryLabel } = useProjectLabels(project);
   const { data: activityDays = [] } = useActivityDays(project.id);
+  const isLargeText = useIsLargeText();
   const dayNumber = calculateDayNumber(project.startDate, today);
 
   return (
     <Card aria-label={accessibilityLabel} onPress={() => router.push(getProjectPath(project.id))}>
       <ProjectCover project={project} variant="full" style={styles.cover} />
       <View style={styles.body}>
-        <View style={styles.titleRow}>
-          <AppText variant="title" numberOfLines={3} style={styles.name}>
+        <View style={!isLargeText && styles.titleRow}>
+          <AppText variant="title" numberOfLines={3} style={!isLargeText && styles.name}>
             {project.name}
           </AppText>
           {dayNumber !== null && (

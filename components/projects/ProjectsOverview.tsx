@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { NewEntryButton } from '@/components/ui/NewEntryButton';
-import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
+import { useBarWidth } from '@/hooks/useBarWidth';
 import { useProGate } from '@/hooks/useProGate';
 import type { ProjectOverview } from '@/models/project';
 import { paths } from '@/utils/routes';
@@ -20,7 +21,7 @@ const MIN_WIDTH_FOR_ICONS = 350;
 
 export function ProjectsOverview({ projects }: { projects: ProjectOverview[] }): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = useBarWidth() >= MIN_WIDTH_FOR_ICONS;
   const { isLocked, runOrUpgrade } = useProGate({
     type: 'addProject',
     projectCount: projects.length,
@@ -28,7 +29,6 @@ export function ProjectsOverview({ projects }: { projects: ProjectOverview[] }):
   const [firstProject] = projects;
   if (!firstProject) return <ProjectsEmptyState />;
 
-  const hasIcons = width >= MIN_WIDTH_FOR_ICONS * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   return (
     <>
       {projects.length === 1 ? (

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getSnippet } from '@/models/searchHighlights';
 import type { SearchHit } from '@/models/searchResults';
 import { getEntryPath } from '@/utils/routes';
@@ -29,6 +30,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   terms,
 }: SearchResultRowProps): ReactNode {
   const { formatRelativeDate } = useFormatter();
+  const isLargeText = useIsLargeText();
   const snippet = getSnippet(hit, terms);
   const [firstStory] = hit.stories;
   const storyNames = hit.stories.map(({ name }) => name).join(', ');
@@ -74,7 +76,9 @@ export const SearchResultRow = memo(function SearchResultRow({
           </AppText>
         </View>
       </View>
-      {hit.firstPhotoId !== null && <Thumbnail photoId={hit.firstPhotoId} size={76} />}
+      {hit.firstPhotoId !== null && !isLargeText && (
+        <Thumbnail photoId={hit.firstPhotoId} size={76} />
+      )}
     </AppPressable>
   );
 });

@@ -10,6 +10,7 @@ import { spacing } from '@/constants/theme';
 import { useProjects } from '@/hooks/journalQueries';
 import { useSearchResults } from '@/hooks/search/useSearchResults';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getSearchTerms, MAX_SEARCH_LENGTH } from '@/models/searchText';
 import { isWithinLength } from '@/utils/text';
 
@@ -21,6 +22,7 @@ import { SearchSummary } from './SearchSummary';
 export function SearchScreen({ initialProjectId }: { initialProjectId?: string }): ReactNode {
   const insets = useSafeAreaInsets();
   const { paddingHorizontal } = useContentPadding();
+  const flexWrap = useIsLargeText() ? 'wrap' : 'nowrap';
   const [text, setText] = useState('');
   const [selectedProjectId, setSelectedProjectId] = useState(initialProjectId);
   // A missing or deleted project selects all projects, which is what the filter then displays.
@@ -38,7 +40,7 @@ export function SearchScreen({ initialProjectId }: { initialProjectId?: string }
     <Screen>
       <View style={{ paddingHorizontal, paddingTop: insets.top + spacing.sm }}>
         <SearchBar onSearch={setText} />
-        <View style={styles.filterRow}>
+        <View style={[styles.filterRow, { flexWrap }]}>
           <ProjectFilter projectId={projectId} onChange={setSelectedProjectId} />
           {query.data && <SearchSummary matchCounts={query.data.matchCounts} />}
         </View>

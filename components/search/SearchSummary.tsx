@@ -5,20 +5,28 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { LabelBacking } from '@/components/ui/LabelBacking';
-import { spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { SearchResults } from '@/models/searchResults';
 
 export function SearchSummary({ matchCounts }: Pick<SearchResults, 'matchCounts'>): ReactNode {
   const { t } = useTranslation();
   const counts = Object.values(matchCounts);
-  if (counts.length === 0) return null;
-
   const entries = t('common.entryCount', { count: sum(counts) });
   const projects = t('common.projectCount', { count: counts.length });
+  const summary = counts.length > 1 ? t('search.summary', { entries, projects }) : entries;
+  useAnnouncement(counts.length > 0 ? summary : null);
+  if (counts.length === 0) return null;
+
   return (
     <LabelBacking style={styles.summary}>
-      <AppText aria-live="polite" variant="caption" color="textTertiary" align="right">
-        {counts.length > 1 ? t('search.summary', { entries, projects }) : entries}
+      <AppText
+        variant="caption"
+        color="textTertiary"
+        align="right"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
+        {summary}
       </AppText>
     </LabelBacking>
   );

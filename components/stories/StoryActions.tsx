@@ -7,11 +7,15 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { NewEntryButton } from '@/components/ui/NewEntryButton';
 import { useSummaryControl } from '@/hooks/summaries/useSummaryControl';
+import { useBarWidth } from '@/hooks/useBarWidth';
 import type { StoryOverview } from '@/models/story';
+
+const MIN_WIDTH_FOR_ICONS = 300;
 
 export function StoryActions({ story }: { story: StoryOverview }): ReactNode {
   const { t } = useTranslation();
   const { isLocked, openSheet, sheetProps } = useSummaryControl();
+  const hasIcons = useBarWidth() >= MIN_WIDTH_FOR_ICONS;
   const target = { projectId: story.projectId, storyId: story.id };
 
   if (!story.span) {
@@ -26,13 +30,18 @@ export function StoryActions({ story }: { story: StoryOverview }): ReactNode {
       <ActionBar layout="group">
         <Button
           variant="text"
-          icon={isLocked ? undefined : 'sparkles'}
+          icon={hasIcons && !isLocked ? 'sparkles' : undefined}
           label={t('summaries.title')}
           isLocked={isLocked}
           onPress={openSheet}
           style={styles.button}
         />
-        <NewEntryButton {...target} isFloating={false} style={styles.button} />
+        <NewEntryButton
+          {...target}
+          icon={hasIcons ? 'create-outline' : undefined}
+          isFloating={false}
+          style={styles.button}
+        />
       </ActionBar>
       <SummarySheet target={target} title={story.name} {...sheetProps} />
     </>

@@ -50,8 +50,8 @@ function StoryPicker({
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
-  const isCompact =
-    keyboardHeight > 0 && height - keyboardHeight < MIN_FULL_LAYOUT_HEIGHT * fontScale;
+  const hasFullHeight = height - keyboardHeight >= MIN_FULL_LAYOUT_HEIGHT * fontScale;
+  const isCompact = keyboardHeight > 0 && !hasFullHeight;
   const storiesQuery = useStories(projectId);
   const stories = storiesQuery.data ?? [];
   const form = useStoryForm(stories);
@@ -98,7 +98,7 @@ function StoryPicker({
       >
         <SheetHeader
           title={t('stories.picker.title')}
-          subtitle={stories.length > 0 && !isCompact ? t('stories.picker.subtitle') : undefined}
+          subtitle={stories.length > 0 && hasFullHeight ? t('stories.picker.subtitle') : undefined}
         />
         <SheetBody>
           <QueryContent query={storiesQuery}>
@@ -116,7 +116,7 @@ function StoryPicker({
           <StoryFields
             control={form.control}
             label={t('stories.newStory')}
-            hasColorPicker={!isCompact}
+            hasColorPicker={typedName ? !isCompact : hasFullHeight}
             trailing={typedName ? submitButton : null}
             onSubmit={() => {
               if (typedName) submitName();

@@ -10,6 +10,7 @@ import { ColorDot } from '@/components/ui/ColorDot';
 import { Statistic } from '@/components/ui/Statistic';
 import { spacing } from '@/constants/theme';
 import { useDateRangeFormatter } from '@/hooks/stories/useDateRangeFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { StoryOverview } from '@/models/story';
 import { getStoryPath } from '@/utils/routes';
 
@@ -28,6 +29,7 @@ interface StoryRowProps extends PropsWithChildren {
 export function StoryRow({ story, showsProject, onLongPress, children }: StoryRowProps): ReactNode {
   const { t } = useTranslation();
   const formatDateRange = useDateRangeFormatter();
+  const isLargeText = useIsLargeText();
   const { span } = story;
   const entryCount = t('common.entryCount', { count: story.entryCount });
   const spokenFacts = span
@@ -56,19 +58,24 @@ export function StoryRow({ story, showsProject, onLongPress, children }: StoryRo
           </View>
         )}
         <View style={styles.text}>
-          <View style={styles.titleLine}>
+          <View style={isLargeText ? styles.stackedTitle : styles.titleLine}>
             <AppText
               variant="heading"
-              numberOfLines={2}
+              numberOfLines={isLargeText ? undefined : 2}
               color={span ? 'textPrimary' : 'textSecondary'}
-              style={styles.text}
+              style={!isLargeText && styles.text}
             >
               {story.name}
             </AppText>
             {span ? (
               <Statistic count={span.durationDays} unit="day" style={styles.duration} />
             ) : (
-              <AppText variant="quote" color="textSecondary" align="right" style={styles.status}>
+              <AppText
+                variant="quote"
+                color="textSecondary"
+                align="right"
+                style={!isLargeText && styles.status}
+              >
                 {t('common.notStarted')}
               </AppText>
             )}
@@ -97,6 +104,7 @@ const styles = StyleSheet.create({
   dot: { paddingTop: spacing.sm },
   text: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  stackedTitle: { alignItems: 'flex-start' },
   duration: { flexDirection: 'row', alignItems: 'baseline', marginTop: -spacing.xs },
   status: { maxWidth: '45%' },
 });

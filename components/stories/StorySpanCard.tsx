@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { radii, spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useBarAnimation } from '@/hooks/stories/useBarAnimation';
 import { useDateRangeFormatter } from '@/hooks/stories/useDateRangeFormatter';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -24,10 +24,15 @@ interface FactProps {
 function Fact({ value, label, align }: FactProps): ReactNode {
   return (
     <View style={align !== 'center' && styles.outerFact}>
-      <AppText variant="headingSmall" align={align}>
+      <AppText variant="headingSmall" align={align} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {value}
       </AppText>
-      <AppText variant="caption" color="textTertiary" align={align}>
+      <AppText
+        variant="caption"
+        color="textTertiary"
+        align={align}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </AppText>
     </View>

@@ -7,6 +7,7 @@ import { LabelBacking } from '@/components/ui/LabelBacking';
 import { Statistic } from '@/components/ui/Statistic';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme/useTheme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { StoryOverview } from '@/models/story';
 import { isWithinLength } from '@/utils/text';
 
@@ -16,11 +17,14 @@ const MAX_DISPLAY_NAME_LENGTH = 16;
 export function StoryTitle({ story }: { story: StoryOverview }): ReactNode {
   // The light accent has too little contrast on the story's gradient.
   const overlineColor = useTheme().colorScheme === 'light' ? 'textSecondary' : 'accent';
+  const isLargeText = useIsLargeText();
   const isLongName = !isWithinLength(story.name, MAX_DISPLAY_NAME_LENGTH);
   return (
     <LabelBacking>
       <View style={styles.row}>
-        <View style={[styles.names, isLongName && styles.longNames]}>
+        <View
+          style={[styles.names, isLongName && styles.longNames, isLargeText && styles.fullWidth]}
+        >
           <AppText variant="label" color={overlineColor} numberOfLines={1}>
             {story.projectName}
           </AppText>
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
   },
   names: { flex: 1, minWidth: 170, gap: spacing.xs },
   longNames: { minWidth: 260 },
+  fullWidth: { minWidth: '100%' },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
   duration: { flexDirection: 'row', alignItems: 'baseline' },

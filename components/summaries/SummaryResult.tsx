@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { UserText } from '@/components/ui/UserText';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createEntryTime } from '@/models/localDate';
 import type { Summary } from '@/models/records';
 import { isSummaryStale } from '@/models/summary';
-import { getWritingDirection } from '@/models/writingDirection';
 
 import { SummaryFailureBanner } from './SummaryFailure';
 import { SummaryLayout } from './SummaryLayout';
@@ -94,14 +94,9 @@ export function SummaryResult({
       )}
       <View style={styles.paragraphs}>
         {summary.text.split(/\s*\n\s*/).map((paragraph, index) => (
-          <AppText
-            key={index}
-            selectable
-            variant="bodyLarge"
-            style={styles[getWritingDirection(paragraph)]}
-          >
+          <UserText key={index} selectable variant="bodyLarge">
             {paragraph}
-          </AppText>
+          </UserText>
         ))}
       </View>
       <SummaryCaption summary={summary} />
@@ -111,6 +106,4 @@ export function SummaryResult({
 
 const styles = StyleSheet.create({
   paragraphs: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.xs },
-  ltr: { writingDirection: 'ltr', textAlign: 'left' },
-  rtl: { writingDirection: 'rtl', textAlign: 'right' },
 });

@@ -11,6 +11,7 @@ import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
 import { spacing } from '@/constants/theme';
 import type { SyncDescription } from '@/hooks/sync/describeSyncStatus';
 import { getCloudTerms } from '@/hooks/sync/getCloudTerms';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { SyncState, SyncStatus } from '@/models/sync';
 
 import { SyncActions } from './SyncActions';
@@ -30,13 +31,14 @@ interface SyncSheetProps {
 export function SyncSheet({ isOpen, status, description, onClose }: SyncSheetProps): ReactNode {
   const { t } = useTranslation();
   const { cloud, privacy } = getCloudTerms();
+  useAnnouncement(isOpen ? description.headline : null);
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
       <SheetHeader title={t('sync.title', { cloud })} />
       <SheetBody>
         <SyncDiagram status={status} />
-        <View accessible aria-live="polite" style={styles.text}>
+        <View accessible style={styles.text}>
           <AppText variant="heading" align="center">
             {description.headline}
           </AppText>

@@ -7,9 +7,10 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useProjects } from '@/hooks/journalQueries';
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { openUpgrade, useProGate } from '@/hooks/useProGate';
 import { ANIMATED_THEME_IDS } from '@/models/theme';
 
@@ -23,6 +24,7 @@ const MAX_COLUMN_COUNT = 3;
 
 export function ThemePicker(): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { width, fontScale } = useWindowDimensions();
   const contentWidth = width - 2 * useContentPadding().paddingHorizontal;
   const fittingColumnCount = Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale));
@@ -39,10 +41,7 @@ export function ThemePicker(): ReactNode {
     <>
       <ScreenScrollView>
         <View role="radiogroup" aria-label={t('themes.title')} style={styles.choices}>
-          <ClassicChoice
-            photoIds={[getPhotoId(0), getPhotoId(1)]}
-            isStacked={fontScale > MAX_BAR_FONT_SCALE}
-          />
+          <ClassicChoice photoIds={[getPhotoId(0), getPhotoId(1)]} isStacked={isLargeText} />
           <SectionLabel
             label={t('themes.animatedSection')}
             detail={isLocked ? t('themes.includedWithPro') : undefined}

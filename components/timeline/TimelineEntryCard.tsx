@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
+import { UserText } from '@/components/ui/UserText';
+import { spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useEntryAccessibilityLabel } from '@/hooks/useEntryAccessibilityLabel';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { EntryListItem } from '@/models/entry';
 
 import { PhotoGrid } from './PhotoGrid';
@@ -26,7 +28,7 @@ export function TimelineEntryCard({
   const { formatTime } = useFormatter();
   const styles = useStyles();
   // Large text would leave the chips no room beside the time.
-  const flexWrap = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE ? 'wrap' : 'nowrap';
+  const flexWrap = useIsLargeText() ? 'wrap' : 'nowrap';
 
   return (
     <Card
@@ -38,18 +40,18 @@ export function TimelineEntryCard({
       <PhotoGrid photoIds={entry.photoIds} />
       <View style={styles.content}>
         {entry.title ? (
-          <AppText variant="heading" numberOfLines={2}>
+          <UserText variant="heading" numberOfLines={2}>
             {entry.title}
-          </AppText>
+          </UserText>
         ) : null}
         {entry.preview ? (
-          <AppText
+          <UserText
             variant="bodySmall"
             color={entry.title ? 'textSecondary' : 'textPrimary'}
             numberOfLines={entry.title ? 2 : 3}
           >
             {entry.preview}
-          </AppText>
+          </UserText>
         ) : null}
         <View style={[styles.footer, { flexWrap }]}>
           <StoryChips stories={entry.stories} />

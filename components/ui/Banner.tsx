@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
+import { MAX_FONT_SCALE, MAX_BAR_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { applyAlpha } from '@/utils/color';
 
 import { AppText } from './AppText';
@@ -18,6 +20,8 @@ interface BannerProps {
   tone?: 'accent' | 'danger';
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** Limits the text size, for a banner that does not scroll. */
+  isFixed?: boolean;
 }
 
 export function Banner({
@@ -27,21 +31,30 @@ export function Banner({
   tone = 'accent',
   action,
   onDismiss,
+  isFixed = false,
 }: BannerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsLargeText() && !isFixed;
+  const maxFontScale = isFixed ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE;
+  useAnnouncement(tone === 'danger' ? title : null);
+
   return (
     <View style={[styles.banner, styles[tone]]}>
       <Icon name={icon} color={tone} />
-      <View accessible role="alert" aria-live="polite" style={styles.text}>
-        <AppText variant="bodySmallMedium">{title}</AppText>
-        {message ? (
-          <AppText variant="caption" color="textSecondary">
-            {message}
+      <View style={[styles.content, isStacked && styles.stacked]}>
+        <View accessible role="alert" style={styles.text}>
+          <AppText variant="bodySmallMedium" maxFontSizeMultiplier={maxFontScale}>
+            {title}
           </AppText>
-        ) : null}
+          {message ? (
+            <AppText variant="caption" maxFontSizeMultiplier={maxFontScale} color="textSecondary">
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {action && <Button variant="text" {...action} />}
       </View>
-      {action && <Button variant="text" {...action} />}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -67,5 +80,12 @@ const useStyles = createStyleHook(({ palette }) => ({
   },
   accent: { borderColor: applyAlpha(palette.accent, 0.34) },
   danger: { borderColor: applyAlpha(palette.danger, 0.5) },
-  text: { flex: 1, paddingVertical: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  text: {
+    flexShrink: 1,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
 }));

@@ -61,6 +61,7 @@ const useStyles = createStyleHook(({ palette }) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 13,
+    paddingVertical: 2,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: palette.border,

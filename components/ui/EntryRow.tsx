@@ -9,6 +9,7 @@ import type { EntryListItem } from '@/models/entry';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
+import { UserText } from './UserText';
 
 interface EntryRowProps {
   entry: EntryListItem;
@@ -25,16 +26,16 @@ export function EntryRow({ entry, caption, onPress, style }: EntryRowProps): Rea
     <AppPressable aria-label={`${label}, ${caption}`} onPress={onPress} style={[styles.row, style]}>
       <Thumbnail photoId={entry.photoIds[0]} size={56} />
       <View style={styles.text}>
-        <AppText
+        <UserText
           variant={entry.title ? 'headingSmall' : 'bodySmall'}
           numberOfLines={entry.title ? 1 : 2}
         >
           {label}
-        </AppText>
+        </UserText>
         {entry.title && entry.preview ? (
-          <AppText variant="bodySmall" color="textSecondary" numberOfLines={1}>
+          <UserText variant="bodySmall" color="textSecondary" numberOfLines={1}>
             {entry.preview}
-          </AppText>
+          </UserText>
         ) : null}
         <View style={styles.captionRow}>
           {firstStory && <ColorDot color={firstStory.color} size={6} />}

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { playHaptic } from '@/hooks/playHaptic';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -26,6 +27,13 @@ interface RowContentProps {
 
 function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, value, icon, leading, titleLineCount } = props;
+  const isLargeText = useIsLargeText();
+  const valueText = value ? (
+    <AppText variant="bodySmall" color="textTertiary" style={!isLargeText && styles.trailingValue}>
+      {value}
+    </AppText>
+  ) : null;
+
   return (
     <>
       {icon ? <IconTile icon={icon} /> : leading}
@@ -38,12 +46,9 @@ function RowContent(props: RowContentProps): ReactNode {
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <AppText variant="bodySmall" color="textTertiary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isLargeText && valueText}
     </>
   );
 }
@@ -136,5 +141,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1, gap: 2 },
-  value: { maxWidth: '40%' },
+  trailingValue: { maxWidth: '40%', textAlign: 'right' },
 });

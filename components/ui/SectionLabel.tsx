@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { ColorToken } from '@/constants/palettes';
 import { spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { LabelBacking } from './LabelBacking';
@@ -22,17 +23,18 @@ export function SectionLabel({
   detailColor = 'textTertiary',
   style,
 }: SectionLabelProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const Backing = use(SheetContext) ? View : LabelBacking;
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, isLargeText && styles.wrapped, style]}>
       <Backing style={styles.label}>
         <AppText role="heading" variant="label" color="accent">
           {label}
         </AppText>
       </Backing>
       {detail ? (
-        <Backing style={styles.detail}>
-          <AppText variant="caption" color={detailColor} align="right">
+        <Backing style={{ maxWidth: isLargeText ? '100%' : '55%' }}>
+          <AppText variant="caption" color={detailColor} align={isLargeText ? 'left' : 'right'}>
             {detail}
           </AppText>
         </Backing>
@@ -50,6 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     marginBottom: spacing.sm,
   },
+  wrapped: { flexWrap: 'wrap' },
   label: { flexShrink: 1 },
-  detail: { maxWidth: '55%' },
 });

@@ -1,6 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import {
+  useWindowDimensions,
+  Platform,
+  type LayoutRectangle,
+  ScrollView,
+  View,
+} from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { durations, MAX_BAR_FONT_SCALE, sizes, spacing } from '@/constants/theme';
@@ -13,6 +19,8 @@ import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+// VoiceOver announces tabs only inside a tab bar, which is a role that Android rejects.
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 const UNDERLINE_INSET = spacing.sm;
 const UNDERLINE_TIMING = { duration: durations.medium, easing: Easing.out(Easing.cubic) };
 
@@ -38,6 +46,7 @@ export function TabBar<Key extends string>({
 }: TabBarProps<Key>): ReactNode {
   const { t } = useTranslation();
   const { isAnimated } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const [layouts, setLayouts] = useState<Partial<Record<Key, LayoutRectangle>>>({});
   const selectedLayout: LayoutRectangle | undefined = layouts[selectedKey];
@@ -52,7 +61,7 @@ export function TabBar<Key extends string>({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.scrollContent}
       >
-        <View role="tablist" style={styles.tabs}>
+        <View accessibilityRole={TAB_LIST_ROLE} style={styles.tabs}>
           {tabs.map(({ key, label, isLocked }) => (
             <AppPressable
               key={key}
@@ -72,6 +81,7 @@ export function TabBar<Key extends string>({
                 variant="tab"
                 color={key === selectedKey ? 'accent' : unselectedColor}
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={fontScale > 1 && styles.condensedLabel}
               >
                 {label}
               </AppText>
@@ -105,6 +115,8 @@ const useStyles = createStyleHook(({ palette }) => ({
     gap: 3,
     paddingHorizontal: 3,
   },
+  // Four enlarged labels fit a 320 pt screen only without their letter spacing.
+  condensedLabel: { letterSpacing: 0 },
   underline: {
     position: 'absolute',
     left: 0,

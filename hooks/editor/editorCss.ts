@@ -3,6 +3,7 @@ import type { Palette } from '@/constants/palettes';
 import { fonts, radii, spacing, type TextVariant, typography } from '@/constants/theme';
 import type { AssetReader } from '@/services/assetReader';
 import { applyAlpha } from '@/utils/color';
+import { getMaxFontScale } from '@/utils/getMaxFontScale';
 
 export const MIN_NOTE_HEIGHT = 112;
 const FADE_HEIGHT = 44;
@@ -31,8 +32,9 @@ export async function loadFontCss(assetReader: AssetReader): Promise<string> {
 export function createThemeCss(palette: Palette, fontScale: number, placeholder: string): string {
   function getSizeCss(variant: TextVariant): string {
     const { fontSize, lineHeight } = typography[variant];
-    return `font-size: calc(${fontSize}px * ${fontScale});
-      line-height: calc(${lineHeight}px * ${fontScale});`;
+    const scale = Math.min(fontScale, getMaxFontScale(variant));
+    return `font-size: calc(${fontSize}px * ${scale});
+      line-height: calc(${lineHeight}px * ${scale});`;
   }
 
   return `

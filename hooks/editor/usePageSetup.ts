@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme/useTheme';
 import { useServices } from '@/hooks/useServices';
 
@@ -17,7 +16,7 @@ export function usePageSetup({ bridge, channel }: NoteEditor, onReady: () => voi
   const { t } = useTranslation();
   const { palette } = useTheme();
   const { assetReader } = useServices();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { fontScale } = useWindowDimensions();
   const loadCount = useStore(channel.store, (state) => state.loadCount);
 
   const themeCss = createThemeCss(palette, fontScale, t('editor.note.placeholder'));

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Sheet } from './Sheet';
 import { SheetBody } from './SheetBody';
@@ -26,6 +27,8 @@ interface ConfirmSheetProps {
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
+  useAnnouncement(props.isOpen ? props.title : null);
+
   return (
     <Sheet isOpen={props.isOpen} onClose={props.onClose}>
       <SheetBody>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { useSheetControls } from './SheetContext';
 
@@ -20,6 +21,7 @@ interface SheetHeaderProps {
 export function SheetHeader({ title, subtitle, overline, actions }: SheetHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { requestClose } = useSheetControls();
+  useAnnouncement(title);
   return (
     <View style={styles.header}>
       <View style={styles.row}>
@@ -43,7 +45,11 @@ export function SheetHeader({ title, subtitle, overline, actions }: SheetHeaderP
         />
       </View>
       {subtitle ? (
-        <AppText variant="bodySmall" color="textSecondary">
+        <AppText
+          variant="bodySmall"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {subtitle}
         </AppText>
       ) : null}
