@@ -6,7 +6,8 @@ import { palettes } from '@/constants/palettes';
 import { deleteProject } from '@/services/journal/projects';
 import { createTestServices } from '@/test/support/createTestServices';
 import { insertEntry, insertProject } from '@/test/support/journalBuilders';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
+import { pressButton, pressControl } from '@/test/support/screenActions';
 import { paths } from '@/utils/routes';
 
 const NOTES = ['Step 1', 'Step 2', 'Step 3', 'Step 4'];
@@ -35,14 +36,9 @@ beforeEach(async () => {
   await renderApp(services, paths.calendar);
 });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByLabelText(name));
-  await advanceTime();
-}
-
 async function filterByCanoe() {
   await pressButton('All projects');
-  await pressButton(/^Canoe/);
+  await pressControl('radio', /^Canoe/);
 }
 
 test('check 7: a day with 4 entries has the 4+ shade, and tapping it lists them', async () => {

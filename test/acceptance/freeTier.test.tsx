@@ -2,9 +2,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { listProjects } from '@/services/journal/projectQueries';
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton } from '@/test/support/editorActions';
 import { insertProject } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { paths } from '@/utils/routes';
 
 test('check 2: New project opens Upgrade for a free user with one project, and creates none', async () => {

@@ -1,9 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton, renderEditor } from '@/test/support/editorActions';
+import { renderEditor } from '@/test/support/editorActions';
 import { buildPickResult } from '@/test/support/fakes/fakePhotoPicker';
 import { insertEntry, insertProject } from '@/test/support/journalBuilders';
+import { pressButton } from '@/test/support/screenActions';
 import { getEntryEditorPath } from '@/utils/routes';
 
 async function openEntryWithPhotos(photoCount) {

@@ -2,9 +2,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { summaries } from '@/services/database/schema/records';
 import { createSummaryJournal } from '@/test/summaries/createSummaryJournal';
-import { pressButton } from '@/test/summaries/pressButton';
 import { readTable } from '@/test/support/journalBuilders';
 import { renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { getProjectPath } from '@/utils/routes';
 
 test.each([true, false])(

@@ -2,14 +2,11 @@ import { screen } from 'expo-router/testing-library';
 
 import { deleteProject } from '@/services/journal/projects';
 import { QUEUE_DEBOUNCE_MS } from '@/services/sync/subscribeToSyncTriggers';
-import { pressButton, typeNote } from '@/test/support/editorActions';
+import { typeNote } from '@/test/support/editorActions';
 import { editEntry } from '@/test/support/journalBuilders';
 import { advanceTime } from '@/test/support/renderApp';
-import {
-  renderSyncedApp,
-  returnToForeground,
-  setDeviceState,
-} from '@/test/sync/support/renderSyncedApp';
+import { pressButton, setDeviceState } from '@/test/support/screenActions';
+import { renderSyncedApp, returnToForeground } from '@/test/sync/support/renderSyncedApp';
 import { createSyncedPair, listVisibleNotes, syncDevices } from '@/test/sync/support/syncDevices';
 import {
   getEntryPath,

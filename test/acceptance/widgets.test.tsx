@@ -7,9 +7,10 @@ import { deleteProject } from '@/services/journal/projects';
 import { deleteStory } from '@/services/journal/stories';
 import { REFRESH_DELAY_MS } from '@/services/widgets/startWidgetRefresh';
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton, renderEditor, typeNote, waitForEditor } from '@/test/support/editorActions';
+import { renderEditor, typeNote, waitForEditor } from '@/test/support/editorActions';
 import { insertProject } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { createWidgetJournal } from '@/test/widgets/support/createWidgetJournal';
 import { isIos, publishAndRender, selectWidgetStory } from '@/test/widgets/support/homeScreen';
 import {

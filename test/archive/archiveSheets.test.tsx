@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { serializeJournal } from '@/models/archive/journalFile';
 import { listProjects } from '@/services/journal/projectQueries';
 import { buildProjectVersion } from '@/test/merge/versionBuilders';
 import { createTestServices } from '@/test/support/createTestServices';
 import { insertEntry, insertProject } from '@/test/support/journalBuilders';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { paths } from '@/utils/routes';
 
 const FILE = { uri: 'file:///Benchlight.zip', name: 'Benchlight.zip', byteCount: 1000 };
@@ -38,11 +39,6 @@ beforeEach(async () => {
   services = createTestServices({ archiveService });
   await renderApp(services, paths.settings);
 });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime();
-}
 
 describe('Export all data', () => {
   test('keeps a shared file after the sheet closes', async () => {

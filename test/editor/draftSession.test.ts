@@ -1,28 +1,18 @@
 import { range } from 'es-toolkit';
 
 import { createEmptyDraft } from '@/models/draft';
-import { drafts } from '@/services/database/schema/drafts';
-import { entries } from '@/services/database/schema/records';
 import { AUTOSAVE_INTERVAL_MS, createDraftSession } from '@/services/editor/draftSession';
 import { recoverDrafts } from '@/services/editor/recoverDrafts';
 import { openEntryDraft } from '@/services/journal/drafts';
 import { createTestServices } from '@/test/support/createTestServices';
 import { buildPickResult } from '@/test/support/fakes/fakePhotoPicker';
-import {
-  buildNote,
-  FREE_TIER,
-  insertProject,
-  insertStory,
-  readTable,
-} from '@/test/support/journalBuilders';
+import { buildNote, FREE_TIER, insertProject, insertStory } from '@/test/support/journalBuilders';
+import { readDrafts, readDraftTexts } from './storedRows';
 
 let services;
 let project;
 let session;
 
-const readDrafts = () => readTable(services.database, drafts);
-const readDraftTexts = async () =>
-  (await readDrafts()).map(({ content }) => content.note.bodyPlain);
 const getContent = () => session.store.getState().draft.content;
 const typeNote = (text) => session.updateContent({ note: buildNote(text) });
 const addPhotos = (fileNames) => session.addPhotos(buildPickResult(fileNames).photos);
@@ -44,7 +34,7 @@ describe('autosave', () => {
       await jest.advanceTimersByTimeAsync(500);
     }
 
-    expect(await readDraftTexts()).toEqual(['Glue']);
+    expect(await readDraftTexts(services)).toEqual(['Glue']);
   });
 
   test.each(['saveEntry', 'discardDraft'])(
@@ -56,14 +46,14 @@ describe('autosave', () => {
       typeNote('Glued rib');
       await jest.advanceTimersByTimeAsync(AUTOSAVE_INTERVAL_MS);
 
-      expect(await readDrafts()).toEqual([]);
+      expect(await readDrafts(services)).toEqual([]);
     },
   );
 
   test('writes nothing for an unchanged draft', async () => {
     await session.flushChanges();
 
-    expect(await readDrafts()).toEqual([]);
+    expect(await readDrafts(services)).toEqual([]);
   });
 
   test('continues after a rejected Save', async () => {
@@ -72,7 +62,7 @@ describe('autosave', () => {
     typeNote('Glued');
     await jest.advanceTimersByTimeAsync(AUTOSAVE_INTERVAL_MS);
 
-    expect(await readDraftTexts()).toEqual(['Glued']);
+    expect(await readDraftTexts(services)).toEqual(['Glued']);
   });
 });
 
@@ -81,7 +71,7 @@ test('creates one entry for two concurrent saves', async () => {
 
   await Promise.all([session.saveEntry(FREE_TIER), session.saveEntry(FREE_TIER)]);
 
-  expect(await readTable(services.database, entries)).toHaveLength(1);
+  expect(await readEntries(services)).toHaveLength(1);
 });
 
 test('discards an emptied draft on closing', async () => {
@@ -91,7 +81,7 @@ test('discards an emptied draft on closing', async () => {
 
   await session.closeDraft();
 
-  expect(await readDrafts()).toEqual([]);
+  expect(await readDrafts(services)).toEqual([]);
 });
 
 test('clears the stories when the project changes', async () => {
@@ -126,7 +116,7 @@ describe('photos', () => {
 
     await session.saveEntry(FREE_TIER);
 
-    const [entry] = await readTable(services.database, entries);
+    const [entry] = await readEntries(services);
     expect((await openEntryDraft(services.database, entry.id)).content.photos).toHaveLength(3);
   });
 });
@@ -137,7 +127,7 @@ describe('recovery at launch', () => {
 
     await recoverDrafts(services);
 
-    expect(await readDrafts()).toEqual([]);
+    expect(await readDrafts(services)).toEqual([]);
   });
 
   test('gives a pending photo to the latest draft, even an empty one', async () => {

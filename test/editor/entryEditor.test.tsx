@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform, TextInput } from 'react-native';
@@ -7,42 +6,20 @@ import { WebView } from 'react-native-webview';
 import { READINESS_TIMEOUT_MS } from '@/components/editor/NoteField';
 import { READ_TIMEOUT_MS } from '@/hooks/editor/createNoteChannel';
 import { MAX_NOTE_LENGTH } from '@/models/limits';
-import { createNote } from '@/models/note';
-import { drafts } from '@/services/database/schema/drafts';
-import { entries } from '@/services/database/schema/records';
 import { AUTOSAVE_INTERVAL_MS } from '@/services/editor/draftSession';
-import { storeDraft } from '@/services/journal/drafts';
-import { findEntry } from '@/services/journal/entryQueries';
 import { createTestServices } from '@/test/support/createTestServices';
-import {
-  getWebView,
-  pressButton,
-  renderEditor,
-  typeNote,
-  waitForEditor,
-} from '@/test/support/editorActions';
-import { buildPickResult } from '@/test/support/fakes/fakePhotoPicker';
-import {
-  buildDraft,
-  insertEntry,
-  insertProject,
-  insertStory,
-  readTable,
-} from '@/test/support/journalBuilders';
+import { getPageText, getWebView, renderEditor, typeNote, waitForEditor } from '@/test/support/editorActions';
+import { insertEntry, insertProject, insertStory } from '@/test/support/journalBuilders';
 import { webViewOptions } from '@/test/support/mocks/webView';
 import { advanceTime } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { getDraftPath, getEntryEditorPath, getNewEntryPath, paths } from '@/utils/routes';
+import { readDrafts, readDraftTexts, readEntries } from './storedRows';
 
-const DOWNLOAD_DURATION_MS = 1000;
 
 let services;
 let projectId;
 
-const readEntries = () => readTable(services.database, entries);
-const readDrafts = () => readTable(services.database, drafts);
-const readDraftTexts = async () =>
-  (await readDrafts()).map(({ content }) => content.note.bodyPlain);
-const getPageText = () => createNote(getWebView().document).bodyPlain;
 const openNewEntry = (parameters) => renderEditor(services, getNewEntryPath(parameters));
 
 async function openSavedEntry(fields) {
@@ -100,7 +77,7 @@ describe('Save', () => {
     typeNote('Glued rib 4');
     await pressButton('Save entry');
 
-    expect(await readEntries()).toMatchObject([{ bodyPlain: 'Glued rib 4' }]);
+    expect(await readEntries(services)).toMatchObject([{ bodyPlain: 'Glued rib 4' }]);
     expect(screen).toHavePathname(paths.projects);
   });
 
@@ -114,7 +91,7 @@ describe('Save', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save entry' }));
     await pressButton('Save entry');
 
-    expect(await readEntries()).toHaveLength(1);
+    expect(await readEntries(services)).toHaveLength(1);
     expect(screen).toHavePathname(paths.newProject);
   });
 
@@ -127,7 +104,7 @@ describe('Save', () => {
     fireEvent.press(screen.getByRole('radio', { name: /Canoe/ }));
     await pressButton('Save entry');
 
-    expect(await readEntries()).toMatchObject([{ projectId: canoe.id }]);
+    expect(await readEntries(services)).toMatchObject([{ projectId: canoe.id }]);
     expect(services.settingsStore.getSettings().lastProjectId).toBe(canoe.id);
   });
 
@@ -138,7 +115,7 @@ describe('Save', () => {
     fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2026, 2, 4, 9));
     await pressButton('Save entry');
 
-    expect(await readEntries()).toMatchObject([{ localDate: '2026-03-04' }]);
+    expect(await readEntries(services)).toMatchObject([{ localDate: '2026-03-04' }]);
   });
 
   test('reports a full disk and keeps the text in the editor', async () => {
@@ -160,7 +137,7 @@ describe('Save', () => {
     await pressButton('Save entry');
 
     expect(screen.getAllByText(/up to 100,000 characters/)[0]).toBeOnTheScreen();
-    expect(await readDraftTexts()).toEqual([text]);
+    expect(await readDraftTexts(services)).toEqual([text]);
   });
 
   test('fails when the page does not return a reported change', async () => {
@@ -183,7 +160,7 @@ describe('leaving', () => {
     await advanceTime(200);
 
     await act(async () => services.deviceStatus.setState({ isForeground: false }));
-    const [draft] = await readDrafts();
+    const [draft] = await readDrafts(services);
     screen.unmount();
     await renderEditor(services, getDraftPath(draft.id));
 
@@ -196,7 +173,7 @@ describe('leaving', () => {
     typeNote('Glued rib 4');
     await pressButton('Close');
 
-    expect(await readDraftTexts()).toEqual(['Glued rib 4']);
+    expect(await readDraftTexts(services)).toEqual(['Glued rib 4']);
     expect(screen).toHavePathname(paths.projects);
   });
 
@@ -222,8 +199,8 @@ describe('leaving', () => {
     fireEvent.press(screen.getByText('Discard draft'));
     await advanceTime(2 * AUTOSAVE_INTERVAL_MS);
 
-    expect(await readDrafts()).toEqual([]);
-    expect(await readEntries()).toMatchObject([{ bodyPlain: 'A' }]);
+    expect(await readDrafts(services)).toEqual([]);
+    expect(await readEntries(services)).toMatchObject([{ bodyPlain: 'A' }]);
   });
 });
 
@@ -241,19 +218,19 @@ describe('the WebView', () => {
     await advanceTime(AUTOSAVE_INTERVAL_MS);
 
     expect(getPageText()).toBe('A B');
-    expect(await readDraftTexts()).toEqual(['A B']);
+    expect(await readDraftTexts(services)).toEqual(['A B']);
   });
 
   test('leaves the entry unchanged when it never becomes ready', async () => {
     webViewOptions.canLoad = false;
     await openSavedEntry();
-    const expectedEntries = await readEntries();
+    const expectedEntries = await readEntries(services);
     await advanceTime(READINESS_TIMEOUT_MS);
 
     await pressButton('Close');
 
-    expect(await readEntries()).toEqual(expectedEntries);
-    expect(await readDrafts()).toEqual([]);
+    expect(await readEntries(services)).toEqual(expectedEntries);
+    expect(await readDrafts(services)).toEqual([]);
   });
 
   test('loads on Retry after the readiness timeout', async () => {
@@ -274,7 +251,7 @@ describe('the WebView', () => {
 
     await pressButton('Save entry');
 
-    expect(await readEntries()).toMatchObject([note]);
+    expect(await readEntries(services)).toMatchObject([note]);
   });
 
   test('refuses navigation', async () => {
@@ -286,129 +263,3 @@ describe('the WebView', () => {
   });
 });
 
-describe('photos', () => {
-  test('stores the draft before the camera opens', async () => {
-    let draftsBehindCamera;
-    services.photoPicker.pickPhotos.mockImplementation(async () => {
-      draftsBehindCamera = await readDrafts();
-      return buildPickResult([]);
-    });
-
-    await openNewEntry({ source: 'camera' });
-
-    expect(draftsBehindCamera).toHaveLength(1);
-  });
-
-  test.each([paths.projects, getNewEntryPath({ source: 'camera' })])(
-    'reopens the draft with the pending photo when Android restarts the app at %s',
-    async (path) => {
-      await storeDraft(services.database, buildDraft({ projectId, text: 'Glued rib 4' }));
-      services.photoPicker.getPendingPhotos.mockResolvedValue(buildPickResult(['rib.jpg']).photos);
-
-      await renderEditor(services, path);
-      await waitForEditor();
-
-      expect(getPageText()).toBe('Glued rib 4');
-      expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
-      expect(services.photoPicker.pickPhotos).not.toHaveBeenCalled();
-    },
-  );
-
-  test('allows writing after a denied permission', async () => {
-    services.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
-    await openNewEntry();
-
-    await pressButton('Take a photo');
-    expect(screen.getByText('Allow photo access in Settings')).toBeOnTheScreen();
-    typeNote('Glued rib 4');
-    await pressButton('Save entry');
-
-    expect(await readEntries()).toHaveLength(1);
-  });
-
-  test('reports a selection that the library cannot deliver', async () => {
-    services.photoPicker.pickPhotos.mockRejectedValue(new Error('Simulated failure'));
-    await openNewEntry();
-
-    await pressButton('Add photos');
-
-    expect(screen.getByText(/Those photos couldn’t be opened/)).toBeOnTheScreen();
-  });
-
-  describe('that the library is still downloading', () => {
-    async function startSlowPick(fileNames) {
-      services.photoPicker.pickPhotos.mockImplementation(async () => {
-        await delay(DOWNLOAD_DURATION_MS);
-        return buildPickResult(fileNames);
-      });
-      await openNewEntry();
-      typeNote('Glued rib 4');
-      await pressButton('Add photos');
-    }
-
-    test('are included by Save', async () => {
-      await startSlowPick(['rib.jpg']);
-
-      await pressButton('Save entry');
-      await advanceTime(DOWNLOAD_DURATION_MS);
-
-      const [entry] = await readEntries();
-      expect((await findEntry(services.database, entry.id)).photos).toHaveLength(1);
-    });
-
-    test('cancel Save when one of them fails', async () => {
-      await startSlowPick(['truncated.jpg']);
-
-      await pressButton('Save entry');
-      await advanceTime(DOWNLOAD_DURATION_MS);
-
-      expect(screen.getByText('1 photo couldn’t be added.')).toBeOnTheScreen();
-      expect(await readEntries()).toEqual([]);
-    });
-  });
-
-  test('reports a truncated photo', async () => {
-    services.photoPicker.pickPhotos.mockResolvedValue(
-      buildPickResult(['rib.jpg', 'truncated.jpg']),
-    );
-    await openNewEntry();
-
-    await pressButton('Add photos');
-
-    expect(screen.getByText('1 photo couldn’t be added.')).toBeOnTheScreen();
-  });
-
-  test('saves a photo-only entry with the photo’s date', async () => {
-    const takenAt = new Date(2025, 6, 12, 19, 54).getTime();
-    services.photoPicker.pickPhotos.mockResolvedValue(buildPickResult(['rib.jpg'], takenAt));
-    await openNewEntry();
-
-    await pressButton('Add photos');
-    await pressButton('Use date');
-    await pressButton('Save entry');
-
-    expect(await readEntries()).toMatchObject([{ occurredAt: takenAt }]);
-  });
-
-  test('returns a removed photo to its position on Undo', async () => {
-    const { id, photos } = await openSavedEntry({ photoCount: 3 });
-
-    await pressButton('Remove photo 2');
-    await pressButton('Undo');
-    await pressButton('Save entry');
-
-    expect((await findEntry(services.database, id)).photos).toEqual(photos);
-  });
-
-  test('reorders with a screen reader action', async () => {
-    const { photos } = await openSavedEntry({ photoCount: 3 });
-
-    fireEvent(screen.getByRole('button', { name: 'Photo 1 of 3' }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'moveLater' },
-    });
-    await advanceTime(AUTOSAVE_INTERVAL_MS);
-
-    const [draft] = await readDrafts();
-    expect(draft.content.photos).toEqual([photos[1], photos[0], photos[2]]);
-  });
-});

@@ -15,6 +15,7 @@ import {
   insertStory,
 } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { getEntryPath, getSearchPath, getStoryPath } from '@/utils/routes';
 
 import { buildLink, buildParagraph, buildRichNote, buildText } from './noteBuilders';
@@ -34,12 +35,6 @@ async function renderEntry(fields = {}) {
   await renderApp(services, getEntryPath(entry.id));
   await advanceTime();
   return entry;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-  await advanceTime();
 }
 
 describe('note', () => {

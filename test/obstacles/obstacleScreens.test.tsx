@@ -5,9 +5,10 @@ import { SheetList } from '@/components/ui/sheet/SheetList';
 import { listObstacles } from '@/services/journal/obstacleQueries';
 import { deleteObstacle, setObstacleResolution } from '@/services/journal/obstacles';
 import { createProTestServices, createTestServices } from '@/test/support/createTestServices';
-import { pressButton, renderEditor } from '@/test/support/editorActions';
+import { renderEditor } from '@/test/support/editorActions';
 import { insertEntry, insertProject, PRO_TIER } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton, typeText } from '@/test/support/screenActions';
 import { getEntryEditorPath, getEntryPath, getProjectPath, getUpgradePath } from '@/utils/routes';
 
 import { insertObstacle } from './obstacleBuilders';
@@ -24,11 +25,6 @@ const readObstacles = () => listObstacles(services.database, { projectId });
 async function renderProject(tab = 'obstacles') {
   await renderApp(services, getProjectPath(projectId, tab));
   await advanceTime();
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(200);
 }
 
 async function pressLockedTab() {
@@ -126,6 +122,7 @@ describe('with Pro', () => {
 
     await pressButton('Choose from all entries');
     await typeText('Search', 'elbow');
+await advanceTime(200);
     fireEvent.press(await screen.findByRole('checkbox', { name: /^Drew the elbow/ }));
     await pressButton('Done');
     await pressButton('Save');

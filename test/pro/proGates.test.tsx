@@ -8,6 +8,7 @@ import { createTestServices } from '@/test/support/createTestServices';
 import { buildEntitlement } from '@/test/support/fakes/fakePurchaseService';
 import { insertProject, readRecord } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton, pressControl } from '@/test/support/screenActions';
 import { getProjectEditorPath, paths } from '@/utils/routes';
 
 let services;
@@ -18,15 +19,9 @@ beforeEach(async () => {
   project = await insertProject(services.database);
 });
 
-async function pressControl(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-  await advanceTime();
-  await advanceTime();
-}
-
 async function completePurchase() {
-  await pressControl(/^Buy Pro ·/);
-  await pressControl('Continue');
+  await pressButton(/^Buy Pro ·/);
+  await pressButton('Continue');
 }
 
 function updateEntitlement(entitlement) {
@@ -36,7 +31,7 @@ function updateEntitlement(entitlement) {
 describe('the action that opened Upgrade', () => {
   test('opens the Project Editor after a purchase', async () => {
     await renderApp(services);
-    await pressControl('New project, needs Pro');
+    await pressButton('New project, needs Pro');
 
     await completePurchase();
 
@@ -45,7 +40,7 @@ describe('the action that opened Upgrade', () => {
 
   test('leaves no Upgrade screen under the screen that it opens', async () => {
     await renderApp(services);
-    await pressControl('New project, needs Pro');
+    await pressButton('New project, needs Pro');
     await completePurchase();
 
     await act(async () => router.back());
@@ -56,7 +51,7 @@ describe('the action that opened Upgrade', () => {
   test('saves the typed project and closes its editor after a purchase', async () => {
     await renderApp(services, paths.newProject);
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Canoe');
-    await pressControl('Save');
+    await pressButton('Save');
 
     await completePurchase();
 
@@ -70,7 +65,7 @@ describe('the action that opened Upgrade', () => {
     });
     await insertProject(services.database, { name: 'Canoe' });
     await renderApp(services, paths.recentlyDeleted);
-    await pressControl(/^Restore Desk Lamp/);
+    await pressButton(/^Restore Desk Lamp/);
 
     await completePurchase();
 
@@ -80,21 +75,21 @@ describe('the action that opened Upgrade', () => {
   describe('for a locked theme', () => {
     beforeEach(async () => {
       await renderApp(services, paths.themes);
-      await pressControl('Sunset, needs Pro');
+      await pressControl('radio', 'Sunset, needs Pro');
     });
 
     test('continues after a restoration', async () => {
       const result = { status: 'subscribed', entitlement: buildEntitlement() };
       services.purchaseService.restorePurchases.mockResolvedValue(result);
 
-      await pressControl('Restore');
-      await pressControl('Continue');
+      await pressButton('Restore');
+      await pressButton('Continue');
 
       expect(screen.getByLabelText('Sunset')).toBeChecked();
     });
 
     test('continues when the buyer leaves with the system Back', async () => {
-      await pressControl(/^Buy Pro ·/);
+      await pressButton(/^Buy Pro ·/);
 
       await act(async () => router.back());
       await advanceTime();
@@ -105,7 +100,7 @@ describe('the action that opened Upgrade', () => {
     test('survives a visit to the Privacy Policy', async () => {
       fireEvent.press(screen.getByText('Privacy Policy'));
       expect(screen).toHavePathname(paths.privacy);
-      await pressControl('Back');
+      await pressButton('Back');
 
       await completePurchase();
 
@@ -113,7 +108,7 @@ describe('the action that opened Upgrade', () => {
     });
 
     test('is dropped by a dismissal', async () => {
-      await pressControl('Close');
+      await pressButton('Close');
 
       await updateEntitlement(buildEntitlement());
 
@@ -128,7 +123,7 @@ test('a double tap on a locked control opens one Upgrade screen', async () => {
   fireEvent.press(lockedTheme);
   fireEvent.press(lockedTheme);
 
-  await pressControl('Close');
+  await pressButton('Close');
 
   expect(screen).toHavePathname(paths.themes);
 });
@@ -145,7 +140,7 @@ describe('when Pro lapses', () => {
     await renderLapsedApp(getProjectEditorPath(id));
 
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Cedar Canoe');
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await readRecord(services.database, 'project', id)).toMatchObject({
       name: 'Cedar Canoe',
@@ -155,7 +150,7 @@ describe('when Pro lapses', () => {
   test('New project opens Upgrade', async () => {
     await renderLapsedApp(paths.projects);
 
-    await pressControl('New project, needs Pro');
+    await pressButton('New project, needs Pro');
 
     expect(screen).toHavePathname('/upgrade');
   });

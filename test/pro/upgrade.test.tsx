@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { createProTestServices, createTestServices } from '@/test/support/createTestServices';
-import { pressButton } from '@/test/support/editorActions';
 import { buildEntitlement, FAKE_OFFERS } from '@/test/support/fakes/fakePurchaseService';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { getUpgradePath, paths } from '@/utils/routes';
 
 const BUY_LABEL = 'Buy Pro · $24.99 a year';

@@ -8,6 +8,7 @@ import { swipeDeck } from '@/test/cards/swipeDeck';
 import { createTestServices } from '@/test/support/createTestServices';
 import { buildDraft, insertEntry, insertProject } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressControl } from '@/test/support/screenActions';
 import { getEntryPath, getProjectPath, paths } from '@/utils/routes';
 
 let services;
@@ -30,11 +31,6 @@ async function addTwoEntries() {
 async function renderProject(tab = 'timeline') {
   await renderApp(services, getProjectPath(projectId, tab));
   await advanceTime();
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(500);
 }
 
 async function addEntryFromAnotherScreen(fields) {

@@ -3,9 +3,9 @@ import { Dimensions } from 'react-native';
 
 import * as entryQueries from '@/services/journal/entryQueries';
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton } from '@/test/support/editorActions';
 import { insertEntry, insertProject } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { getProjectPath } from '@/utils/routes';
 
 test('the second pane offers Retry when its first-entry query fails', async () => {

@@ -6,6 +6,7 @@ import { deleteProject, updateProject } from '@/services/journal/projects';
 import { createTestServices } from '@/test/support/createTestServices';
 import { insertEntry, insertProject } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton, typeText } from '@/test/support/screenActions';
 import { getProjectEditorPath } from '@/utils/routes';
 
 let database;
@@ -20,16 +21,6 @@ beforeEach(async () => {
   await renderApp(services, getProjectEditorPath(projectId));
   await screen.findByLabelText('Name');
 });
-
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByLabelText(name)).at(-1));
-  await advanceTime();
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
 
 test.each([
   ['Give your project a name.', 'Name', ' '],

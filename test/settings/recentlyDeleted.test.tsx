@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { deletions } from '@/services/database/schema/recordState';
 import { deleteEntry } from '@/services/journal/entries';
@@ -7,6 +7,7 @@ import { deleteProject } from '@/services/journal/projects';
 import { createTestServices } from '@/test/support/createTestServices';
 import { insertEntry, insertProject, readRecord } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { paths } from '@/utils/routes';
 
 const DAY_MS = 86_400_000;
@@ -26,11 +27,6 @@ function backdateDeletions(dayCount) {
   return database.runTransaction(async (transaction) => {
     await transaction.update(deletions).set({ learnedAt: Date.now() - dayCount * DAY_MS });
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
 }
 
 test('shows the days left', async () => {

@@ -6,6 +6,7 @@ import { createTestServices } from '@/test/support/createTestServices';
 import { insertEntry, insertProject, insertStory } from '@/test/support/journalBuilders';
 import { emitKeyboardEvent } from '@/test/support/keyboard';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton, typeText } from '@/test/support/screenActions';
 import { getNewEntryPath, getProjectPath, getStoryPath, paths } from '@/utils/routes';
 
 let services;
@@ -22,16 +23,6 @@ beforeEach(async () => {
   await insertEntry(database, { projectId, storyIds: [wiring.id], text: 'Soldered the switch' });
   await insertEntry(database, { projectId, text: 'Swept the floor' });
 });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime();
-}
 
 describe('the Stories tab', () => {
   test('shows "Not started" for a story without entries', async () => {

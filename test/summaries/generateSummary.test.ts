@@ -1,6 +1,6 @@
 import { isSummaryStale } from '@/models/summary';
 import { summaries } from '@/services/database/schema/records';
-import { updateRecord } from '@/services/database/writeRecords';
+import { deleteEntry } from '@/services/journal/entries';
 import { generateSummary } from '@/services/summaries/generateSummary';
 import { readSummaryOverview } from '@/services/summaries/summaryQueries';
 import { FAKE_SUMMARY_TEXT } from '@/test/support/fakes/fakeSummaryService';
@@ -9,12 +9,6 @@ import { insertEntry, insertProject, readTable } from '@/test/support/journalBui
 import { createSummaryJournal } from './createSummaryJournal';
 
 const { signal } = new AbortController();
-
-function deleteEntry(database, entryId) {
-  return database.runTransaction((transaction) =>
-    updateRecord(transaction, 'entry', entryId, { deleted: true }),
-  );
-}
 
 async function readIsStale(database, target) {
   const { summary, entryCount } = await readSummaryOverview(database, target);

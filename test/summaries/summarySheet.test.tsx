@@ -5,10 +5,10 @@ import { SummaryRateLimitError } from '@/services/summaries/summaryService';
 import { FAKE_SUMMARY_TEXT } from '@/test/support/fakes/fakeSummaryService';
 import { editEntry, insertEntry } from '@/test/support/journalBuilders';
 import { renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { getStoryPath, paths } from '@/utils/routes';
 
 import { createSummaryJournal } from './createSummaryJournal';
-import { pressButton } from './pressButton';
 
 const ERROR_MESSAGE = 'Summary unavailable, try again';
 

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { WebView } from 'react-native-webview';
 
-import { createPlainDocument } from '@/models/note';
+import { createNote, createPlainDocument } from '@/models/note';
 
 import { advanceTime, renderApp } from './renderApp';
 
@@ -28,8 +28,6 @@ export function typeNote(text) {
   getWebView().editDocument(createPlainDocument(text));
 }
 
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-  await advanceTime();
+export function getPageText() {
+  return createNote(getWebView().document).bodyPlain;
 }

@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 
 import { PhotoPlaceholder } from '@/components/photos/PhotoPlaceholder';
 import { SyncError } from '@/services/sync/syncStore';
-import { pressButton } from '@/test/support/editorActions';
 import { insertEntry } from '@/test/support/journalBuilders';
 import { advanceTime } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { getEntryPath, paths } from '@/utils/routes';
 
 import { renderSyncedApp } from './support/renderSyncedApp';

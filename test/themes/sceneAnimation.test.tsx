@@ -10,6 +10,7 @@ import { scenes } from '@/shaders/scenes';
 import { createProTestServices } from '@/test/support/createTestServices';
 import { insertEntry, insertProject } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { setDeviceState } from '@/test/support/screenActions';
 import { getPhotoViewerPath, paths } from '@/utils/routes';
 
 import { countFramesPerSecond, getCanvases, getUniforms, layOutScenes } from './sceneInspection';
@@ -33,11 +34,6 @@ async function runNavigation(navigate) {
 
 function pushScreen(path) {
   return runNavigation(() => router.push(path));
-}
-
-async function setDeviceState({ deviceStatus }, state) {
-  act(() => deviceStatus.setState(state));
-  await advanceTime();
 }
 
 // Reanimated removes a frame callback on a timer, which the next test's fake timers would discard.
