@@ -4,10 +4,25 @@ const prettierConfig = require('eslint-config-prettier/flat');
 
 /** A layer imports only from the layers that follow it. */
 const LAYERS = ['app', 'components', 'hooks', 'services', 'models', 'utils'];
-const OTHER_SHIPPED_FILES = [
+const OTHER_APP_FILES = [
   'index.ts',
   'AppRoot.tsx',
-  '{constants,locales,modules,platform,server,shaders,widgets}/**',
+  '{constants,locales,modules,platform,shaders,widgets}/**',
+];
+
+/** Node or Chromium has each of these APIs, so a passing test does not prove that a phone has it. */
+const MISSING_API_MESSAGE = 'Neither Hermes nor a polyfill is known to provide it on a phone.';
+const MISSING_GLOBALS = ['Buffer', 'document', 'localStorage', 'location'];
+const MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'formatRange' },
+  { property: 'throwIfAborted' },
+  { object: 'signal', property: 'reason' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'crypto', allowProperties: ['getRandomValues'] },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'] },
 ];
 
 /** Matches an aliased or relative import from one of the top-level `directories`. */
@@ -75,8 +90,15 @@ module.exports = defineConfig([
   },
   ...LAYERS.map(createLayerConfig),
   {
-    files: OTHER_SHIPPED_FILES,
+    files: [...OTHER_APP_FILES, 'server/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS] }] },
+  },
+  {
+    files: [...OTHER_APP_FILES, `{${LAYERS.join(',')}}/**`],
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_API_MESSAGE }))],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES.map((restriction) => ({ ...restriction, message: MISSING_API_MESSAGE }))],
+    },
   },
   {
     files: ['{app,components,hooks}/**'],
