@@ -18,7 +18,7 @@ const IMAGES = [
   { name: 'splash', svg: logo, scale: 0.7 },
 ];
 
-async function generateIcons(): Promise<void> {
+async function renderIconImages(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
   for (const { name, svg, scale } of IMAGES) {
@@ -29,4 +29,4 @@ async function generateIcons(): Promise<void> {
   await browser.close();
 }
 
-void generateIcons();
+void renderIconImages();

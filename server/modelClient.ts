@@ -14,7 +14,7 @@ const choiceSchema = z.object({
 });
 const completionSchema = z.object({ choices: z.array(choiceSchema) });
 
-export interface ModelClient {
+interface ModelClient {
   /** Rejects with status 504 after the timeout, and with 502 on any other failure. */
   generateText: (targetType: SummaryTargetType, texts: string[]) => Promise<string>;
 }
