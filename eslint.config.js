@@ -22,7 +22,10 @@ const MISSING_PROPERTIES = [
   { object: 'Map', property: 'groupBy' },
   { object: 'Object', property: 'groupBy' },
   { object: 'crypto', allowProperties: ['getRandomValues'] },
-  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'] },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'],
+  },
 ];
 
 /** Matches an aliased or relative import from one of the top-level `directories`. */
@@ -96,8 +99,17 @@ module.exports = defineConfig([
   {
     files: [...OTHER_APP_FILES, `{${LAYERS.join(',')}}/**`],
     rules: {
-      'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_API_MESSAGE }))],
-      'no-restricted-properties': ['error', ...MISSING_PROPERTIES.map((restriction) => ({ ...restriction, message: MISSING_API_MESSAGE }))],
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_API_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_PROPERTIES.map((restriction) => ({
+          ...restriction,
+          message: MISSING_API_MESSAGE,
+        })),
+      ],
     },
   },
   {

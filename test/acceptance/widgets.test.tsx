@@ -128,7 +128,7 @@ describe.each([
   { widgetName: 'RecentEntries', type: 'entry', getPath: getEntryPath, deleteRecord: deleteEntry },
   { widgetName: 'StoryProgress', type: 'story', getPath: getStoryPath, deleteRecord: deleteStory },
 ])('$widgetName', ({ widgetName, type, getPath, deleteRecord }) => {
-  async function placeWidget() {
+  async function createLinkedRecord() {
     const { services, story, addEntry } = await createWidgetJournal();
     const records = { story, entry: await addEntry() };
     await selectWidgetStory(services, story.id);
@@ -136,7 +136,7 @@ describe.each([
   }
 
   test(`opens its ${type}`, async () => {
-    const { services, recordId, url } = await placeWidget();
+    const { services, recordId, url } = await createLinkedRecord();
 
     await renderApp(services, url);
 
@@ -144,7 +144,7 @@ describe.each([
   });
 
   test(`offers a way home when its ${type} is gone`, async () => {
-    const { services, recordId, url } = await placeWidget();
+    const { services, recordId, url } = await createLinkedRecord();
     await deleteRecord(services.database, recordId);
     await renderApp(services, url);
 

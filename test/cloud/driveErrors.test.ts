@@ -139,13 +139,21 @@ describe('authorization', () => {
   });
 
   test('uploads nothing when a refreshed token belongs to a different account', async () => {
-    const listener = jest.fn();
-    store.subscribeToAccountChanges(listener);
     expireFirstToken();
     authorization.accountId = 'partner';
 
     await expect(pushNote()).rejects.toMatchObject({ code: 'signedOut' });
     expect(cloud.standIn.getAccount('partner').files.size).toBe(0);
+  });
+
+  test('reports an account change when a refreshed token belongs to a different account', async () => {
+    const listener = jest.fn();
+    store.subscribeToAccountChanges(listener);
+    expireFirstToken();
+    authorization.accountId = 'partner';
+
+    await Promise.allSettled([pushNote()]);
+
     expect(listener).toHaveBeenCalledTimes(1);
   });
 

@@ -280,4 +280,3 @@ describe('delayed listings', () => {
     expect((await pullAllPages(tablet, page.token)).records).toEqual(entries);
   });
 });
-

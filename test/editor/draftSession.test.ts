@@ -7,6 +7,7 @@ import { openEntryDraft } from '@/services/journal/drafts';
 import { createTestServices } from '@/test/support/createTestServices';
 import { buildPickResult } from '@/test/support/fakes/fakePhotoPicker';
 import { buildNote, FREE_TIER, insertProject, insertStory } from '@/test/support/journalBuilders';
+
 import { readDrafts, readDraftTexts } from './storedRows';
 
 let services;

@@ -8,14 +8,20 @@ import { READ_TIMEOUT_MS } from '@/hooks/editor/createNoteChannel';
 import { MAX_NOTE_LENGTH } from '@/models/limits';
 import { AUTOSAVE_INTERVAL_MS } from '@/services/editor/draftSession';
 import { createTestServices } from '@/test/support/createTestServices';
-import { getPageText, getWebView, renderEditor, typeNote, waitForEditor } from '@/test/support/editorActions';
+import {
+  getPageText,
+  getWebView,
+  renderEditor,
+  typeNote,
+  waitForEditor,
+} from '@/test/support/editorActions';
 import { insertEntry, insertProject, insertStory } from '@/test/support/journalBuilders';
 import { webViewOptions } from '@/test/support/mocks/webView';
 import { advanceTime } from '@/test/support/renderApp';
 import { pressButton } from '@/test/support/screenActions';
 import { getDraftPath, getEntryEditorPath, getNewEntryPath, paths } from '@/utils/routes';
-import { readDrafts, readDraftTexts, readEntries } from './storedRows';
 
+import { readDrafts, readDraftTexts, readEntries } from './storedRows';
 
 let services;
 let projectId;
@@ -262,4 +268,3 @@ describe('the WebView', () => {
     );
   });
 });
-

@@ -122,7 +122,7 @@ describe('with Pro', () => {
 
     await pressButton('Choose from all entries');
     await typeText('Search', 'elbow');
-await advanceTime(200);
+    await advanceTime(200);
     fireEvent.press(await screen.findByRole('checkbox', { name: /^Drew the elbow/ }));
     await pressButton('Done');
     await pressButton('Save');

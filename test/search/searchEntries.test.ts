@@ -55,7 +55,7 @@ test('requires every word, in any order', async () => {
   expect(await findNotes(' walnut  brass ')).toEqual(['Brass on walnut']);
 });
 
-test('forgets the text that an edit removed', async () => {
+test('omits the text that an edit removed', async () => {
   const entry = await insertEntry(database, { projectId, text: 'Brass' });
   await editEntry(database, entry.id, { text: 'Steel' });
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { screen } from 'expo-router/testing-library';
 
 import { deletions } from '@/services/database/schema/recordState';
@@ -9,8 +10,6 @@ import { insertEntry, insertProject, readRecord } from '@/test/support/journalBu
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { pressButton } from '@/test/support/screenActions';
 import { paths } from '@/utils/routes';
-
-const DAY_MS = 86_400_000;
 
 let services;
 let database;
@@ -25,7 +24,9 @@ beforeEach(async () => {
 
 function backdateDeletions(dayCount) {
   return database.runTransaction(async (transaction) => {
-    await transaction.update(deletions).set({ learnedAt: Date.now() - dayCount * DAY_MS });
+    await transaction
+      .update(deletions)
+      .set({ learnedAt: Date.now() - dayCount * millisecondsInDay });
   });
 }
 

@@ -30,20 +30,20 @@ function getChangedFraction(before: Bitmap, after: Bitmap) {
 describe.each(ANIMATED_THEME_IDS)('the %s scene', (themeId) => {
   const { stillPhase } = scenes[themeId];
 
-  it.each([PHONE, TILE, TABLET])('compiles and draws at $width x $height', async (canvas) => {
+  test.each([PHONE, TILE, TABLET])('compiles and draws at $width x $height', async (canvas) => {
     const bitmap = await renderScene(themeId, { ...canvas, phase: stillPhase });
 
     expect(new Set(getColors(bitmap).map(String)).size).toBeGreaterThan(300);
   });
 
-  it.each([0, 0.3, 0.6])('moves within three seconds of phase %d', async (phase) => {
+  test.each([0, 0.3, 0.6])('moves within three seconds of phase %d', async (phase) => {
     const before = await renderScene(themeId, { ...PHONE, phase });
     const after = await renderScene(themeId, { ...PHONE, phase: phase + THREE_SECONDS_PHASE });
 
     expect(getChangedFraction(before, after)).toBeGreaterThan(0.03);
   });
 
-  it.each([0, 0.3, 0.6])(
+  test.each([0, 0.3, 0.6])(
     'moves behind the header within three seconds of phase %d',
     async (phase) => {
       const before = await renderScene(themeId, { ...HEADER, phase });
@@ -53,14 +53,14 @@ describe.each(ANIMATED_THEME_IDS)('the %s scene', (themeId) => {
     },
   );
 
-  it('responds to scrolling', async () => {
+  test('responds to scrolling', async () => {
     const before = await renderScene(themeId, { ...PHONE, phase: stillPhase });
     const after = await renderScene(themeId, { ...PHONE, phase: stillPhase, scrollOffset: 600 });
 
     expect(getChangedFraction(before, after)).toBeGreaterThan(0.03);
   });
 
-  it('ends its loop on its first frame', async () => {
+  test('ends its loop on its first frame', async () => {
     const firstFrame = await renderScene(themeId, { ...PHONE, pixelRatio: 0.3, phase: 0 });
     const lastFrame = await renderScene(themeId, { ...PHONE, pixelRatio: 0.3, phase: 1 - 1e-6 });
 
@@ -69,7 +69,7 @@ describe.each(ANIMATED_THEME_IDS)('the %s scene', (themeId) => {
 });
 
 describe('renderShader', () => {
-  it('rejects invalid SkSL with the compiler output', async () => {
+  test('rejects invalid SkSL with the compiler output', async () => {
     const source = 'half4 main(float2 position) { return missingColor; }';
 
     await expect(renderShader(source, { ...TILE, phase: 0 })).rejects.toThrow('missingColor');

@@ -15,7 +15,7 @@ async function connectClient(cloud) {
   const store = cloud.createStore();
   let token = null;
 
-  async function pull() {
+  async function pullRecords() {
     await store.getAccountStatus();
     const records = [];
     let page;
@@ -27,17 +27,17 @@ async function connectClient(cloud) {
     return { records, isResyncRequired: page.isResyncRequired };
   }
 
-  async function push(records) {
+  async function pushRecords(records) {
     ({ token } = await store.pushRecords(records, token));
   }
 
-  async function download(photoId) {
+  async function downloadPhoto(photoId) {
     let fileUri = null;
     const isFound = await store.downloadAsset(photoId, async (uri) => void (fileUri = uri));
     return { isFound, fileUri };
   }
 
-  return { store, pull, push, download, firstPull: await pull() };
+  return { store, pullRecords, pushRecords, downloadPhoto, firstPull: await pullRecords() };
 }
 
 const buildWireEntry = (fields = {}) => encodeWireRecord(buildEntryVersion(fields));
@@ -66,7 +66,7 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
 
     async function uploadPhoto() {
       const photo = encodeWireRecord(buildPhotoVersion());
-      await phone.push([photo]);
+      await phone.pushRecords([photo]);
       await phone.store.uploadAsset(photo.id, buildFileUri(photo.id));
       return photo;
     }
@@ -84,29 +84,29 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
 
     test('delivers a record unchanged', async () => {
       const entry = buildWireEntry({ text: '木材 👩‍🔧 3/16" \\ <b>\n--boundary' });
-      await phone.push([entry]);
+      await phone.pushRecords([entry]);
 
-      expect(await tablet.pull()).toEqual({ records: [entry], isResyncRequired: false });
+      expect(await tablet.pullRecords()).toEqual({ records: [entry], isResyncRequired: false });
     });
 
     test('returns nothing when the token is current', async () => {
-      await phone.push([buildWireEntry()]);
-      await tablet.pull();
+      await phone.pushRecords([buildWireEntry()]);
+      await tablet.pullRecords();
 
-      expect(await tablet.pull()).toEqual({ records: [], isResyncRequired: false });
+      expect(await tablet.pullRecords()).toEqual({ records: [], isResyncRequired: false });
     });
 
     test('delivers a push that exceeds one request and one page', async () => {
       const entries = times(450, () => buildWireEntry({ text: 'oak '.repeat(500) }));
-      await phone.push(entries);
+      await phone.pushRecords(entries);
 
-      expect(sortBy((await tablet.pull()).records, 'id')).toEqual(sortBy(entries, 'id'));
+      expect(sortBy((await tablet.pullRecords()).records, 'id')).toEqual(sortBy(entries, 'id'));
     });
 
     test('accepts a repeated push', async () => {
       const entry = buildWireEntry();
-      await phone.push([entry]);
-      await phone.push([entry]);
+      await phone.pushRecords([entry]);
+      await phone.pushRecords([entry]);
 
       expect(await readMergedRecords()).toEqual([entry]);
     });
@@ -114,8 +114,8 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
     test('does not let an older version overwrite a newer one', async () => {
       const entry = buildWireEntry();
       const revisedEntry = reviseEntryVersion(entry, 'Oiled the base', 2000);
-      await phone.push([revisedEntry]);
-      await tablet.push([entry]);
+      await phone.pushRecords([revisedEntry]);
+      await tablet.pushRecords([entry]);
 
       expect(await readMergedRecords()).toEqual([revisedEntry]);
     });
@@ -125,10 +125,10 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
       ['later', 4000],
     ])('keeps both notes when a concurrent push is %s', async (_, updatedAt) => {
       const entry = buildWireEntry();
-      await phone.push([entry]);
-      await tablet.pull();
-      await phone.push([reviseEntryVersion(entry, '25 Nm', 3000)]);
-      await tablet.push([reviseEntryVersion(entry, 'use washers', updatedAt)]);
+      await phone.pushRecords([entry]);
+      await tablet.pullRecords();
+      await phone.pushRecords([reviseEntryVersion(entry, '25 Nm', 3000)]);
+      await tablet.pushRecords([reviseEntryVersion(entry, 'use washers', updatedAt)]);
 
       const notes = (await readMergedRecords()).map(({ bodyPlain }) => bodyPlain);
       expect(notes.sort()).toEqual(['25 Nm', 'use washers']);
@@ -137,8 +137,8 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
     test('does not overwrite a record of a newer format version', async () => {
       const entry = buildWireEntry();
       const futureEntry = { ...entry, formatVersion: 99, mood: 'pleased' };
-      await phone.push([futureEntry]);
-      await tablet.push([{ ...entry, updatedAt: 2000 }]);
+      await phone.pushRecords([futureEntry]);
+      await tablet.pushRecords([{ ...entry, updatedAt: 2000 }]);
 
       expect(await readMergedRecords()).toContainEqual(futureEntry);
     });
@@ -146,7 +146,7 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
     test('deleteTombstones removes only the content of its keys', async () => {
       const [purgedEntry, keptEntry] = [buildWireEntry(), buildWireEntry()];
       const futureEntry = { ...buildWireEntry(), formatVersion: 99 };
-      await phone.push([purgedEntry, keptEntry, futureEntry]);
+      await phone.pushRecords([purgedEntry, keptEntry, futureEntry]);
       await phone.store.deleteTombstones([purgedEntry]);
 
       expect(await readMergedRecords()).toEqual([keptEntry, futureEntry]);
@@ -155,8 +155,8 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
     test('deleteTombstones leaves a purged tombstone and none of its content', async () => {
       const entry = buildWireEntry();
       const tombstone = encodeWireRecord(buildPurgedTombstone(entry, 2000));
-      await phone.push([entry]);
-      await phone.push([tombstone]);
+      await phone.pushRecords([entry]);
+      await phone.pushRecords([tombstone]);
       await phone.store.deleteTombstones([entry]);
 
       expect((await connectClient(cloud)).firstPull).toEqual({
@@ -168,52 +168,52 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
     test('deleteTombstones of an unknown key requires no resync', async () => {
       await phone.store.deleteTombstones([buildPhotoVersion()]);
 
-      expect((await tablet.pull()).isResyncRequired).toBe(false);
+      expect((await tablet.pullRecords()).isResyncRequired).toBe(false);
     });
 
     test('requires a resync when content that the device just pushed is removed', async () => {
       const entry = buildWireEntry();
-      await tablet.push([entry]);
-      await phone.pull();
+      await tablet.pushRecords([entry]);
+      await phone.pullRecords();
       await phone.store.deleteTombstones([entry]);
 
-      expect((await tablet.pull()).isResyncRequired).toBe(true);
+      expect((await tablet.pullRecords()).isResyncRequired).toBe(true);
     });
 
     test('requires a resync when only a photo file is removed', async () => {
       const photo = buildPhotoVersion();
       await tablet.store.uploadAsset(photo.id, buildFileUri(photo.id));
-      await phone.pull();
+      await phone.pullRecords();
       await phone.store.deleteTombstones([photo]);
 
-      expect((await tablet.pull()).isResyncRequired).toBe(true);
+      expect((await tablet.pullRecords()).isResyncRequired).toBe(true);
     });
 
     test('requires a resync after the data is erased', async () => {
-      await phone.push([buildWireEntry()]);
+      await phone.pushRecords([buildWireEntry()]);
       await cloud.eraseData();
 
-      expect((await phone.pull()).isResyncRequired).toBe(true);
+      expect((await phone.pullRecords()).isResyncRequired).toBe(true);
     });
 
     test('accepts the same record and file again after the data is erased', async () => {
       const photo = await uploadPhoto();
       await cloud.eraseData();
-      await phone.pull();
-      await phone.pull();
-      await phone.push([photo]);
+      await phone.pullRecords();
+      await phone.pullRecords();
+      await phone.pushRecords([photo]);
       await phone.store.uploadAsset(photo.id, buildFileUri(photo.id));
 
       const newDevice = await connectClient(cloud);
       expect(newDevice.firstPull.records).toEqual([photo]);
-      expect((await newDevice.download(photo.id)).isFound).toBe(true);
+      expect((await newDevice.downloadPhoto(photo.id)).isFound).toBe(true);
     });
 
     test('delivers a photo file byte for byte', async () => {
       const photo = await uploadPhoto();
-      await tablet.pull();
+      await tablet.pullRecords();
 
-      expect(await tablet.download(photo.id)).toEqual({
+      expect(await tablet.downloadPhoto(photo.id)).toEqual({
         isFound: true,
         fileUri: buildFileUri(photo.id),
       });
@@ -221,26 +221,26 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
 
     test('skips the upload of a file that exists', async () => {
       const photo = await uploadPhoto();
-      await tablet.pull();
+      await tablet.pullRecords();
       await tablet.store.uploadAsset(photo.id, buildFileUri('other bytes'));
 
-      expect((await tablet.download(photo.id)).fileUri).toBe(buildFileUri(photo.id));
+      expect((await tablet.downloadPhoto(photo.id)).fileUri).toBe(buildFileUri(photo.id));
     });
 
     test('uploads a file again after another device removed it', async () => {
       const photo = await uploadPhoto();
-      await tablet.pull();
+      await tablet.pullRecords();
       await phone.store.deleteAssets([photo.id]);
-      await tablet.pull();
-      await tablet.pull();
+      await tablet.pullRecords();
+      await tablet.pullRecords();
       await tablet.store.uploadAsset(photo.id, buildFileUri(photo.id));
 
       const newDevice = await connectClient(cloud);
-      expect((await newDevice.download(photo.id)).isFound).toBe(true);
+      expect((await newDevice.downloadPhoto(photo.id)).isFound).toBe(true);
     });
 
     test('reports a file that was never uploaded', async () => {
-      expect(await tablet.download(buildPhotoVersion().id)).toEqual({
+      expect(await tablet.downloadPhoto(buildPhotoVersion().id)).toEqual({
         isFound: false,
         fileUri: null,
       });
@@ -251,7 +251,7 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
       await phone.store.deleteTombstones([photo]);
 
       const newDevice = await connectClient(cloud);
-      expect((await newDevice.download(photo.id)).isFound).toBe(false);
+      expect((await newDevice.downloadPhoto(photo.id)).isFound).toBe(false);
     });
 
     describe('when the storage is full', () => {
@@ -259,19 +259,21 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
 
       beforeEach(async () => {
         photo = await uploadPhoto();
-        await tablet.pull();
+        await tablet.pullRecords();
         cloud.setStorageFull(true);
       });
 
       test('refuses a push', async () => {
-        await expect(phone.push([buildWireEntry()])).rejects.toMatchObject({ code: 'storageFull' });
+        await expect(phone.pushRecords([buildWireEntry()])).rejects.toMatchObject({
+          code: 'storageFull',
+        });
       });
 
       test('deleteAssets removes the file of a photo', async () => {
         await phone.store.deleteAssets([photo.id]);
 
         const newDevice = await connectClient(cloud);
-        expect((await newDevice.download(photo.id)).isFound).toBe(false);
+        expect((await newDevice.downloadPhoto(photo.id)).isFound).toBe(false);
       });
 
       test('delivers the records after deleteAssets', async () => {
@@ -283,7 +285,7 @@ export function describeSyncStoreContract(storeName: string, createCloud: CloudF
       test('requires a resync after deleteAssets', async () => {
         await phone.store.deleteAssets([photo.id]);
 
-        expect((await tablet.pull()).isResyncRequired).toBe(true);
+        expect((await tablet.pullRecords()).isResyncRequired).toBe(true);
       });
     });
   });
