@@ -8,7 +8,7 @@ import { createTestServices } from '@/test/support/createTestServices';
 import { buildPickResult } from '@/test/support/fakes/fakePhotoPicker';
 import { buildNote, FREE_TIER, insertProject, insertStory } from '@/test/support/journalBuilders';
 
-import { readDrafts, readDraftTexts } from './storedRows';
+import { readDrafts, readDraftTexts, readEntries } from './storedRows';
 
 let services;
 let project;

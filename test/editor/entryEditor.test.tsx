@@ -18,7 +18,7 @@ import {
 import { insertEntry, insertProject, insertStory } from '@/test/support/journalBuilders';
 import { webViewOptions } from '@/test/support/mocks/webView';
 import { advanceTime } from '@/test/support/renderApp';
-import { pressButton } from '@/test/support/screenActions';
+import { doubleTapButton, pressButton } from '@/test/support/screenActions';
 import { getDraftPath, getEntryEditorPath, getNewEntryPath, paths } from '@/utils/routes';
 
 import { readDrafts, readDraftTexts, readEntries } from './storedRows';
@@ -94,8 +94,7 @@ describe('Save', () => {
     await waitForEditor();
 
     typeNote('Glued rib 4');
-    fireEvent.press(screen.getByRole('button', { name: 'Save entry' }));
-    await pressButton('Save entry');
+    await doubleTapButton('Save entry');
 
     expect(await readEntries(services)).toHaveLength(1);
     expect(screen).toHavePathname(paths.newProject);

@@ -6,7 +6,7 @@ import { PhotoPlaceholder } from '@/components/photos/PhotoPlaceholder';
 import { SyncError } from '@/services/sync/syncStore';
 import { insertEntry } from '@/test/support/journalBuilders';
 import { advanceTime } from '@/test/support/renderApp';
-import { pressButton } from '@/test/support/screenActions';
+import { doubleTapButton, pressButton } from '@/test/support/screenActions';
 import { getEntryPath, paths } from '@/utils/routes';
 
 import { renderSyncedApp } from './support/renderSyncedApp';
@@ -61,8 +61,7 @@ describe('Settings', () => {
     await renderSyncedApp(phone, paths.settings);
     await pressButton(/^Turn on sync/);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Turn on sync' }));
-    await pressButton('Turn on sync');
+    await doubleTapButton('Turn on sync');
 
     expect(requestConsent).toHaveBeenCalledTimes(1);
     expect(screen.getByText('Up to date')).toBeOnTheScreen();
