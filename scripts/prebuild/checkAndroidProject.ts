@@ -13,7 +13,7 @@ const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const PATCHED_SOURCE_PATH =
   'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java';
 
-/** docs/widgets.md gives the reason for each. */
+/** docs/releasing.md gives the reason for each. */
 const EXPECTED_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.CAMERA',

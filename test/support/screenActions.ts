@@ -4,8 +4,8 @@ import { advanceTime } from './renderApp';
 
 /** Waits for a control's action, and then for the queries that the action invalidates. */
 async function waitForAction() {
-await advanceTime();
-await advanceTime();
+  await advanceTime();
+  await advanceTime();
 }
 
 export async function pressControl(role, name) {
