@@ -19,13 +19,15 @@ import { MonthTile } from './MonthTile';
 import { ShadeLegend } from './ShadeLegend';
 
 const CARD_BORDER_WIDTH = 1;
+/** Narrows the months until the whole year fits the window's height. */
+const PORTRAIT_TABLET_GAP = 60;
 
 function getGridLayout(
   cardWidth: number,
   windowHeight: number,
 ): { columnCount: number; gap: number } {
   if (cardWidth < 560) return { columnCount: 3, gap: spacing.lg };
-  if (cardWidth < windowHeight) return { columnCount: 3, gap: spacing.xxxl };
+  if (cardWidth < windowHeight) return { columnCount: 3, gap: PORTRAIT_TABLET_GAP };
   return { columnCount: cardWidth < 900 ? 4 : 6, gap: spacing.xxl };
 }
 
@@ -54,7 +56,7 @@ export const YearCard = memo(function YearCard({
     <Card style={[styles.card, { paddingHorizontal: gap }]}>
       <ShadeLegend />
       <Divider />
-      <View style={[styles.grid, { gap: gap / 2 }]}>
+      <View style={[styles.grid, { gap: Math.min(gap / 2, spacing.lg) }]}>
         {chunk(months, columnCount).map((rowMonths, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {rowMonths.map((month, columnIndex) => (

@@ -16,7 +16,7 @@ import { NoteSurface } from './NoteSurface';
 
 interface EntryContentProps {
   entry: EntryDetail;
-  /** Shows the entry's stories beside the note. */
+  /** Shows the entry's stories and obstacles beside the note instead of above it. */
   hasSidebar?: boolean;
   contentContainerStyle?: ViewStyle;
 }
@@ -60,7 +60,7 @@ export function EntryContent({
           <View style={styles.columns}>
             <View style={styles.noteColumn}>
               <NoteSurface edge="top">
-                <EntryTags entry={entry} />
+                {hasSidebar ? <View style={styles.spacer} /> : <EntryTags entry={entry} />}
                 {headerRows.map((row, index) => (
                   <NoteRowView key={index} row={row} />
                 ))}
@@ -79,6 +79,7 @@ export function EntryContent({
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.sm },
   columns: { flexDirection: 'row', gap: spacing.xxl },
+  spacer: { height: spacing.lg },
   noteColumn: { flex: 1 },
   besideSidebar: { paddingRight: SIDEBAR_WIDTH + spacing.xxl },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View, StyleSheet } from 'react-native';
 
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -31,6 +31,7 @@ export function ObstacleList({ obstacles, onPressObstacle }: ObstacleListProps):
       getItemType={({ state }) => state}
       // The viewport must not follow an obstacle that moves to the other section.
       maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={<View style={styles.footer} />}
       renderItem={({ item: obstacle, index }) => {
         const { id, state } = obstacle;
         const isFirst = obstacles[index - 1]?.state !== state;
@@ -60,4 +61,8 @@ export function ObstacleList({ obstacles, onPressObstacle }: ObstacleListProps):
   );
 }
 
-const styles = StyleSheet.create({ sectionLabel: { marginTop: spacing.lg } });
+const styles = StyleSheet.create({
+  sectionLabel: { marginTop: spacing.lg },
+  // With large text, the read-only bar is taller than the action bar that the list clears.
+  footer: { height: spacing.xxxl },
+});

@@ -32,9 +32,13 @@ function selectTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
 
-async function visitSheet(page, buttonName, visitScreen) {
+async function openSheet(page, buttonName) {
   await pressButton(page, buttonName);
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
+}
+
+async function visitSheet(page, buttonName, visitScreen) {
+  await openSheet(page, buttonName);
   await visitScreen();
   await getButton(page.getByRole('dialog'), /^(Close|Done)$/)
     .first()
@@ -67,7 +71,7 @@ async function tourProject(page, visitScreen) {
   await selectTab(page, 'Stories');
   await visitScreen('project-stories');
   await selectTab(page, 'Obstacles');
-  await pressButton(page, 'Add obstacle');
+  await openSheet(page, 'Add obstacle');
   await page.getByRole('textbox', { name: 'What’s in the way?' }).fill(LONGEST_OBSTACLE_TITLE);
   await visitScreen('obstacle-editor');
   await pressButton(page, 'Add obstacle');
@@ -121,8 +125,7 @@ async function tourUpgrade(page, visitScreen) {
 }
 
 async function tourDeletion(page, visitScreen) {
-  await pressButton(page, 'Delete entry');
-  await getButton(page, 'Keep entry').waitFor();
+  await openSheet(page, 'Delete entry');
   await visitScreen('confirmation');
   await pressButton(page, 'Delete');
   await getButton(page, 'Undo').waitFor();
