@@ -40,7 +40,7 @@ export const SCENARIOS: Record<ScenarioName, Scenario> = {
   small: {
     isPro: true,
     getProjects: () => [
-      generateLargeProject({ entryCount: 20, photoEntryCount: 20, storyCount: 8 }),
+      generateLargeProject({ entryCount: 20, photoEntryCount: 8, storyCount: 8 }),
     ],
   },
   manyProjects: {
