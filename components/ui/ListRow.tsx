@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { playHaptic } from '@/hooks/playHaptic';
+import { useBarWidth } from '@/hooks/useBarWidth';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppPressable } from './AppPressable';
@@ -13,10 +14,12 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { LockBadge } from './LockBadge';
 
+const MIN_WIDTH_FOR_TRAILING_VALUE = 360;
+
 interface RowContentProps {
   title: string;
   subtitle?: string;
-  /** Secondary text at the end of the row. */
+  /** Secondary text at the end of the row, or below the title where that has no room. */
   value?: string;
   icon?: IconName;
   /** Takes the position of `icon`. */
@@ -27,9 +30,10 @@ interface RowContentProps {
 
 function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, value, icon, leading, titleLineCount } = props;
-  const isLargeText = useIsLargeText();
+  const isNarrow = useBarWidth() < MIN_WIDTH_FOR_TRAILING_VALUE;
+  const isStacked = useIsLargeText() || isNarrow;
   const valueText = value ? (
-    <AppText variant="bodySmall" color="textTertiary" style={!isLargeText && styles.trailingValue}>
+    <AppText variant="bodySmall" color="textTertiary" style={!isStacked && styles.trailingValue}>
       {value}
     </AppText>
   ) : null;
@@ -46,9 +50,9 @@ function RowContent(props: RowContentProps): ReactNode {
             {subtitle}
           </AppText>
         ) : null}
-        {isLargeText && valueText}
+        {isStacked && valueText}
       </View>
-      {!isLargeText && valueText}
+      {!isStacked && valueText}
     </>
   );
 }

@@ -2,9 +2,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { createTestServices } from '@/test/support/createTestServices';
-import { pressButton } from '@/test/support/editorActions';
 import { insertEntry, insertProject } from '@/test/support/journalBuilders';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/screenActions';
 import { getEntryPath, getProjectPath, getSearchPath } from '@/utils/routes';
 
 const HEBREW_TEXT = 'שכבה ראשונה של שמן';
