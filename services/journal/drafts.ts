@@ -4,6 +4,7 @@ import { v4 as generateUuid } from 'uuid';
 import { type Draft, hasUnsavedWork } from '@/models/draft';
 import { insertRows } from '@/services/database/bulkStatements';
 import type { Database, DatabaseSession, Transaction } from '@/services/database/database';
+import { prepareOnce } from '@/services/database/prepareOnce';
 import { getRecord } from '@/services/database/readRecords';
 import { drafts } from '@/services/database/schema/drafts';
 import { entryObstacles, obstacles } from '@/services/database/schema/records';
@@ -18,8 +19,15 @@ export function storeDraft(database: Database, draft: Draft): Promise<void> {
   });
 }
 
+const getDeletionQuery = prepareOnce((session) =>
+  session
+    .delete(drafts)
+    .where(eq(drafts.id, sql.placeholder('draftId')))
+    .prepare(),
+);
+
 export async function deleteDraftRow(transaction: Transaction, draftId: string): Promise<void> {
-  await transaction.delete(drafts).where(eq(drafts.id, draftId));
+  await getDeletionQuery(transaction).run({ draftId });
   transaction.markChanged('drafts');
 }
 
