@@ -1,13 +1,7 @@
 import { range } from 'es-toolkit';
 
-import {
-  addPhotos,
-  addSamplePhotos,
-  getButton,
-  getNote,
-  pasteHtml,
-  toggleFormat,
-} from '@/e2e/support/editor';
+import { getButton } from '@/e2e/support/controls';
+import { addPhotos, addSamplePhotos, getNote, pasteHtml, toggleFormat } from '@/e2e/support/editor';
 import {
   createOrientedPhotos,
   readQuadrantColors,
@@ -80,7 +74,7 @@ test('a user pastes text from other apps', async ({ page }) => {
   const note = getNote(page);
   await expect(note).toBeFocused();
 
-  await test.step('a web page keeps bold, links and cell text, and loses colours', async () => {
+  await test.step('a web page keeps bold, links and cell text, and loses colors', async () => {
     await pasteHtml(
       page,
       `<p style="color: black; background: white"><b style="color: black">Cut list</b> from

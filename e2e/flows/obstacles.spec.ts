@@ -1,26 +1,27 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
+import { getButton, pressButton } from '@/e2e/support/controls';
 import { expect, openApp, test } from '@/e2e/support/preview';
+import { LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getProjectPath } from '@/utils/routes';
 
 test('a free user buys Pro, records an obstacle and resolves it from its entry', async ({
   page,
 }) => {
-  const getButton = (name) => page.getByRole('button', { name, exact: true }).last();
-  await openApp(page, getProjectPath(getSampleId('Walnut Desk Lamp')), { scenario: 'free' });
+  await openApp(page, getProjectPath(getSampleId(LAMP_NAME)), { scenario: 'free' });
 
   await page.getByRole('tab', { name: 'Obstacles, needs Pro' }).click();
-  await getButton(/^Buy Pro/).click();
-  await getButton('Continue').click();
+  await pressButton(page, /^Buy Pro/);
+  await pressButton(page, 'Continue');
 
-  await getButton('Add obstacle').click();
+  await pressButton(page, 'Add obstacle');
   await page.getByRole('textbox', { name: 'What’s in the way?' }).pressSequentially('Base slides');
   await page.getByRole('checkbox', { name: /^Leave it alone/ }).click();
-  await getButton('Add obstacle').click();
+  await pressButton(page, 'Add obstacle');
 
-  await getButton('Base slides').click();
-  await getButton(/^Leave it alone/).click();
-  await getButton('Base slides, Open obstacle').click();
-  await getButton('Resolve Base slides').click();
+  await pressButton(page, 'Base slides');
+  await pressButton(page, /^Leave it alone/);
+  await pressButton(page, 'Base slides, Open obstacle');
+  await pressButton(page, 'Resolve Base slides');
 
-  await expect(getButton('Base slides, Resolved obstacle')).toBeVisible();
+  await expect(getButton(page, 'Base slides, Resolved obstacle')).toBeVisible();
 });

@@ -1,9 +1,11 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
-import { getButton, getNote } from '@/e2e/support/editor';
+import { getButton } from '@/e2e/support/controls';
+import { getNote } from '@/e2e/support/editor';
 import { expect, openApp, test } from '@/e2e/support/preview';
+import { LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getProjectPath } from '@/utils/routes';
 
-const LAMP_ID = getSampleId('Walnut Desk Lamp');
+const LAMP_ID = getSampleId(LAMP_NAME);
 
 async function dragHorizontally(page, { startX, endX, y }) {
   await page.mouse.move(startX, y);

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { getSampleId } from '@/dev/sample/sampleProject';
-import { addSamplePhotos, getButton, getNote } from '@/e2e/support/editor';
+import { getButton, getVisibleText } from '@/e2e/support/controls';
+import { addSamplePhotos, getNote } from '@/e2e/support/editor';
 import { expect, navigateTo, setDevOptions } from '@/e2e/support/preview';
-import { getVisibleText, openSyncedApp, reconnectDevice, test } from '@/e2e/support/sync';
+import { openSyncedApp, reconnectDevice, test } from '@/e2e/support/sync';
 import {
   getEntryPath,
   getNewEntryPath,

@@ -1,11 +1,7 @@
 import { captureVariants } from '@/e2e/support/captureVariants';
+import { closeSheet } from '@/e2e/support/controls';
 import { captureScreenshot, expect, openApp, test } from '@/e2e/support/preview';
 import { paths } from '@/utils/routes';
-
-async function closeSheet(page) {
-  await page.getByRole('button', { name: 'Close' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 test.beforeEach(async ({ page }) => {
   // The sample dates are relative to today, so a date in November fills the year.

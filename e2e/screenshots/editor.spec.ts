@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { getSampleId } from '@/dev/sample/sampleProject';
-import { addPhotos, addSamplePhotos, getButton, getNote, pasteHtml } from '@/e2e/support/editor';
+import { closeSheet, getButton, openSheet } from '@/e2e/support/controls';
+import { addPhotos, addSamplePhotos, getNote, pasteHtml } from '@/e2e/support/editor';
 import {
   captureScreenshot,
   expect,
@@ -10,11 +11,12 @@ import {
   setDevOptions,
   test,
 } from '@/e2e/support/preview';
+import { LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getEntryEditorPath, getNewEntryPath } from '@/utils/routes';
 
 const PATH = getNewEntryPath({
-  projectId: getSampleId('Walnut Desk Lamp'),
-  storyId: getSampleId('Walnut Desk Lamp', 'Finishing'),
+  projectId: getSampleId(LAMP_NAME),
+  storyId: getSampleId(LAMP_NAME, 'Finishing'),
 });
 const NOTE_HTML = `<h1>Last details</h1>
   <p>The arm sags at <b>full reach</b>, but only just. Before it leaves the bench:</p>
@@ -53,11 +55,9 @@ function executeSql(page, sql) {
 }
 
 async function captureSheet(page, buttonName, screenshotName, closeButtonName = 'Close') {
-  await getButton(page, buttonName).click();
-  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
+  await openSheet(page, buttonName);
   await captureScreenshot(page, screenshotName);
-  await getButton(page.getByRole('dialog'), closeButtonName).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await closeSheet(page, closeButtonName);
 }
 
 test('editor states', async ({ page }) => {
@@ -124,12 +124,11 @@ test('code, a full disk and an unsupported note', async ({ page }) => {
   await page.keyboard.type(' Not even at 1%.');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreenshot(page, 'editor/autosave-failed');
-  await getButton(page, 'Close').click();
-  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
+  await openSheet(page, 'Close');
   await captureScreenshot(page, 'editor/blocked-exit');
   await page.getByRole('dialog').getByRole('button').first().click();
 
-  const entryId = getSampleId('Walnut Desk Lamp', 'First light');
+  const entryId = getSampleId(LAMP_NAME, 'First light');
   await executeSql(
     page,
     `update entries set body_rich = '{"type":"doc","content":[{"type":"table"}]}'

@@ -1,9 +1,10 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { captureScreenshot, navigateTo, openApp, test } from '@/e2e/support/preview';
+import { LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getEntryPath } from '@/utils/routes';
 
 function getLampEntryPath(title) {
-  return getEntryPath(getSampleId('Walnut Desk Lamp', title));
+  return getEntryPath(getSampleId(LAMP_NAME, title));
 }
 
 async function openLampEntry(page, title) {

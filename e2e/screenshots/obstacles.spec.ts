@@ -1,5 +1,6 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { captureVariants } from '@/e2e/support/captureVariants';
+import { pressButton } from '@/e2e/support/controls';
 import {
   captureScreenshot,
   expect,
@@ -8,17 +9,10 @@ import {
   setDevOptions,
   test,
 } from '@/e2e/support/preview';
+import { DINGHY_NAME, LAMP_NAME, LONGEST_OBSTACLE_TITLE } from '@/e2e/support/sampleNames';
 import { getEntryEditorPath, getNewEntryPath, getProjectPath } from '@/utils/routes';
 
-const LAMP = 'Walnut Desk Lamp';
-const DINGHY = 'Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail';
-const LAMP_OBSTACLES_PATH = getProjectPath(getSampleId(LAMP), 'obstacles');
-const LONGEST_TITLE =
-  'The garboard plank splits at the hood end whenever it comes out of the steam box';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+const LAMP_OBSTACLES_PATH = getProjectPath(getSampleId(LAMP_NAME), 'obstacles');
 
 test('obstacle list and sheets', async ({ page }) => {
   await openApp(page, LAMP_OBSTACLES_PATH, { scenario: 'sample' });
@@ -62,7 +56,7 @@ test('obstacles over a scene and in the entry editor', async ({ page }) => {
   });
   await expect(page.getByText('Pivots out of stock')).toBeVisible();
   await captureScreenshot(page, 'obstacles/list-themed');
-  await navigateTo(page, getEntryEditorPath(getSampleId(LAMP, 'Leave it alone')));
+  await navigateTo(page, getEntryEditorPath(getSampleId(LAMP_NAME, 'Leave it alone')));
   await expect(page.getByText('1 obstacle')).toBeVisible();
   await captureScreenshot(page, 'obstacles/entry-editor');
   await pressButton(page, /1 obstacle$/);
@@ -73,7 +67,7 @@ test('obstacles over a scene and in the entry editor', async ({ page }) => {
 
 test('locked controls on a small phone', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await openApp(page, getProjectPath(getSampleId(LAMP)), { scenario: 'free' });
+  await openApp(page, getProjectPath(getSampleId(LAMP_NAME)), { scenario: 'free' });
   await expect(page.getByRole('tab', { name: 'Obstacles, needs Pro' })).toBeInViewport({
     ratio: 1,
   });
@@ -88,11 +82,11 @@ test('locked controls on a small phone', async ({ page }) => {
 });
 
 test('the longest text in the largest project', async ({ page }) => {
-  await openApp(page, getProjectPath(getSampleId(DINGHY), 'obstacles'), { scenario: 'large' });
+  await openApp(page, getProjectPath(getSampleId(DINGHY_NAME), 'obstacles'), { scenario: 'large' });
   await expect(page.getByText('Nothing in the way')).toBeVisible();
   await captureScreenshot(page, 'obstacles/empty');
   await pressButton(page, 'Add obstacle');
-  await page.getByRole('textbox', { name: 'What’s in the way?' }).fill(LONGEST_TITLE);
+  await page.getByRole('textbox', { name: 'What’s in the way?' }).fill(LONGEST_OBSTACLE_TITLE);
   await page.getByRole('textbox', { name: 'Details' }).fill('Steamed it for longer. '.repeat(86));
   await pressButton(page, 'Choose from all entries');
   await captureScreenshot(page, 'obstacles/entry-picker');

@@ -1,11 +1,8 @@
 import { captureVariants } from '@/e2e/support/captureVariants';
+import { pressButton } from '@/e2e/support/controls';
 import { captureScreenshot, navigateTo, openApp, setDevOptions, test } from '@/e2e/support/preview';
 import { ANIMATED_THEME_IDS } from '@/models/theme';
 import { getUpgradePath, paths } from '@/utils/routes';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function captureState(page, name, expectedText) {
   await page.getByText(expectedText).waitFor();

@@ -1,12 +1,12 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
-import { getButton, getNote } from '@/e2e/support/editor';
+import { getButton } from '@/e2e/support/controls';
+import { getNote } from '@/e2e/support/editor';
 import { captureScreenshot, expect, navigateTo, openApp, test } from '@/e2e/support/preview';
+import { DINGHY_NAME, LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getProjectPath, paths } from '@/utils/routes';
 
-const LAMP_PATH = getProjectPath(getSampleId('Walnut Desk Lamp'));
-const LARGE_PATH = getProjectPath(
-  getSampleId('Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail'),
-);
+const LAMP_PATH = getProjectPath(getSampleId(LAMP_NAME));
+const LARGE_PATH = getProjectPath(getSampleId(DINGHY_NAME));
 const TABLET = { width: 1180, height: 820 };
 const SMALL_PHONE = { width: 320, height: 568 };
 

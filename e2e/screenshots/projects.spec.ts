@@ -1,35 +1,33 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { captureVariants } from '@/e2e/support/captureVariants';
+import { pressButton } from '@/e2e/support/controls';
 import { captureScreenshot, expect, navigateTo, openApp, test } from '@/e2e/support/preview';
+import { LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getProjectEditorPath } from '@/utils/routes';
 
-const EDITOR_PATH = getProjectEditorPath(getSampleId('Walnut Desk Lamp'));
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
+const EDITOR_PATH = getProjectEditorPath(getSampleId(LAMP_NAME));
 
 test('first project', async ({ page }) => {
   await openApp(page, '/', { scenario: 'empty' });
   await expect(page.getByText('Start your first project')).toBeVisible();
   await captureVariants(page, 'projects/empty');
 
-  await clickButton(page, 'Create project');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Create project');
+  await pressButton(page, 'Save');
   await expect(page.getByText('Give your project a name.')).toBeVisible();
   await captureScreenshot(page, 'projects/editor-error');
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Desk Lamp');
   await captureScreenshot(page, 'projects/editor-new');
-  await clickButton(page, 'Start date');
+  await pressButton(page, /^Start date/);
   await captureScreenshot(page, 'projects/editor-date');
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
   await captureScreenshot(page, 'projects/editor-discard');
-  await clickButton(page, 'Keep editing');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save');
   await expect(page.getByText('Ways to begin')).toBeVisible();
   await captureScreenshot(page, 'projects/ways-to-begin');
 });
@@ -49,18 +47,18 @@ test('project grid and editor', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 844 });
 
   await navigateTo(page, EDITOR_PATH);
-  await clickButton(page, 'Change cover');
+  await pressButton(page, 'Change cover');
   await page.getByRole('radio', { name: 'Photo 2,' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureVariants(page, 'projects/editor');
-  await clickButton(page, 'Change cover');
+  await pressButton(page, 'Change cover');
   await captureScreenshot(page, 'projects/editor-cover');
   await page.getByRole('radio', { name: 'Latest photo' }).click();
 
-  await clickButton(page, 'Delete project');
+  await pressButton(page, 'Delete project');
   await expect(page.getByText('Delete Walnut Desk Lamp?')).toBeVisible();
   await captureScreenshot(page, 'projects/editor-delete');
-  await clickButton(page, 'Delete project');
+  await pressButton(page, 'Delete project');
   await expect(page.getByText('Project deleted')).toBeVisible();
   await captureScreenshot(page, 'projects/deleted');
 });

@@ -1,8 +1,9 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { captureScreenshot, navigateTo, openApp, test } from '@/e2e/support/preview';
+import { LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getProjectEditorPath, getSearchPath } from '@/utils/routes';
 
-const LAMP_ID = getSampleId('Walnut Desk Lamp');
+const LAMP_ID = getSampleId(LAMP_NAME);
 const LONGEST_NAME = 'Walnut and Brass Articulated Desk Lamp for the Upstairs Room';
 
 test('Search', async ({ page }) => {

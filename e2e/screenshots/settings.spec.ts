@@ -2,12 +2,13 @@ import { addDays } from 'date-fns';
 
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { captureVariants } from '@/e2e/support/captureVariants';
-import { getButton } from '@/e2e/support/editor';
+import { getButton } from '@/e2e/support/controls';
 import { captureScreenshot, navigateTo, openApp, test } from '@/e2e/support/preview';
+import { LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getEntryPath, getProjectEditorPath, paths } from '@/utils/routes';
 
 async function deleteLampEntry(page, title) {
-  await navigateTo(page, getEntryPath(getSampleId('Walnut Desk Lamp', title)));
+  await navigateTo(page, getEntryPath(getSampleId(LAMP_NAME, title)));
   await getButton(page, 'Delete entry').click();
   await getButton(page, 'Delete').click();
   await getButton(page, 'Delete entry').waitFor({ state: 'hidden' });

@@ -1,13 +1,8 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
+import { pressButton } from '@/e2e/support/controls';
 import { captureScreenshot, expect, navigateTo, openApp, test } from '@/e2e/support/preview';
+import { DINGHY_NAME, LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getNewEntryPath, getProjectPath, getStoryPath, paths } from '@/utils/routes';
-
-const LAMP = 'Walnut Desk Lamp';
-const DINGHY = 'Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function scrollDown(page, distance) {
   await page.mouse.move(160, 400);
@@ -20,16 +15,16 @@ test('story lists', async ({ page }) => {
   await captureScreenshot(page, 'stories/list');
   await scrollDown(page, 5000);
   await captureScreenshot(page, 'stories/list-end');
-  await pressButton(page, LAMP);
+  await pressButton(page, LAMP_NAME);
   await captureScreenshot(page, 'stories/list-filtered');
-  await navigateTo(page, getStoryPath(getSampleId(LAMP, 'Gift box')));
+  await navigateTo(page, getStoryPath(getSampleId(LAMP_NAME, 'Gift box')));
   await captureScreenshot(page, 'stories/detail-not-started');
-  await navigateTo(page, getProjectPath(getSampleId(LAMP), 'stories'));
+  await navigateTo(page, getProjectPath(getSampleId(LAMP_NAME), 'stories'));
   await captureScreenshot(page, 'stories/project');
 });
 
 test('story detail and editor', async ({ page }) => {
-  await openApp(page, getStoryPath(getSampleId(LAMP, 'Wiring')), { scenario: 'sample' });
+  await openApp(page, getStoryPath(getSampleId(LAMP_NAME, 'Wiring')), { scenario: 'sample' });
   await expect(page.getByText('First light')).toBeVisible();
   await captureScreenshot(page, 'stories/detail');
   await pressButton(page, 'Edit story');
@@ -55,11 +50,11 @@ test('stories of a three-year project', async ({ page }) => {
   await captureScreenshot(page, 'stories/large-list');
   await navigateTo(
     page,
-    getStoryPath(getSampleId(DINGHY, 'Frame 20: lofting, steaming and riveting')),
+    getStoryPath(getSampleId(DINGHY_NAME, 'Frame 20: lofting, steaming and riveting')),
   );
   await expect(page.getByText(/^Workshop log/).last()).toBeVisible();
   await captureScreenshot(page, 'stories/large-detail');
-  await navigateTo(page, getProjectPath(getSampleId(DINGHY), 'stories'));
+  await navigateTo(page, getProjectPath(getSampleId(DINGHY_NAME), 'stories'));
   await expect(page.getByRole('button', { name: /^Frame 1:/ })).toBeVisible();
   await captureScreenshot(page, 'stories/large-project');
   await scrollDown(page, 2500);
@@ -79,7 +74,9 @@ test('empty states', async ({ page }) => {
 });
 
 test('story picker', async ({ page }) => {
-  await openApp(page, getNewEntryPath({ projectId: getSampleId(LAMP) }), { scenario: 'sample' });
+  await openApp(page, getNewEntryPath({ projectId: getSampleId(LAMP_NAME) }), {
+    scenario: 'sample',
+  });
   await pressButton(page, 'Add a story');
   await page.getByRole('checkbox', { name: 'Joinery' }).click();
   await page.getByRole('textbox', { name: 'New story' }).pressSequentially('Photo shoot');

@@ -1,6 +1,7 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { captureVariants } from '@/e2e/support/captureVariants';
-import { getButton, getNote } from '@/e2e/support/editor';
+import { closeSheet, getButton, pressButton } from '@/e2e/support/controls';
+import { getNote } from '@/e2e/support/editor';
 import {
   captureScreenshot,
   expect,
@@ -9,20 +10,11 @@ import {
   setDevOptions,
   test,
 } from '@/e2e/support/preview';
+import { DINGHY_NAME, LAMP_NAME } from '@/e2e/support/sampleNames';
 import { getNewEntryPath, getProjectPath, getStoryPath, paths } from '@/utils/routes';
 
-const LAMP = 'Walnut Desk Lamp';
-const PROJECT_ID = getSampleId(LAMP);
-const STORY_PATH = getStoryPath(getSampleId(LAMP, 'Wiring'));
-
-function pressButton(page, name) {
-  return getButton(page, name).last().click();
-}
-
-async function closeSheet(page, buttonName = 'Close') {
-  await pressButton(page, buttonName);
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
+const PROJECT_ID = getSampleId(LAMP_NAME);
+const STORY_PATH = getStoryPath(getSampleId(LAMP_NAME, 'Wiring'));
 
 test('project summary', async ({ page }) => {
   await openApp(page, getProjectPath(PROJECT_ID), { scenario: 'sample', network: 'offline' });
@@ -86,10 +78,7 @@ test('story summary over a scene, and consent in Settings', async ({ page }) => 
 test('project without notes', async ({ page }) => {
   await openApp(page, paths.projects, { scenario: 'sample' });
   await navigateTo(page, paths.newProject);
-  await page
-    .getByRole('textbox')
-    .first()
-    .fill('Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail');
+  await page.getByRole('textbox').first().fill(DINGHY_NAME);
   await pressButton(page, 'Save');
   await page.getByRole('button', { name: /^Clinker-Built/ }).click();
   await pressButton(page, 'AI summary');

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns';
 
 import { captureVariants } from '@/e2e/support/captureVariants';
-import { addSamplePhotos, getButton, getNote } from '@/e2e/support/editor';
+import { closeSheet, getButton, getVisibleText } from '@/e2e/support/controls';
+import { addSamplePhotos, getNote } from '@/e2e/support/editor';
 import {
   captureScreenshot,
   expect,
@@ -11,7 +12,7 @@ import {
   openApp,
   setDevOptions,
 } from '@/e2e/support/preview';
-import { closeSheet, getVisibleText, openSyncedApp, test } from '@/e2e/support/sync';
+import { openSyncedApp, test } from '@/e2e/support/sync';
 import { getNewEntryPath, paths } from '@/utils/routes';
 
 async function captureRowAndSheet(page, name, rowPattern, captureSheet = captureScreenshot) {

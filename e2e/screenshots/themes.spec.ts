@@ -1,5 +1,6 @@
 import { getSampleId } from '@/dev/sample/sampleProject';
 import { captureScreenshot, navigateTo, openApp, test } from '@/e2e/support/preview';
+import { LAMP_NAME } from '@/e2e/support/sampleNames';
 import { ANIMATED_THEME_IDS } from '@/models/theme';
 import {
   getEntryEditorPath,
@@ -9,8 +10,7 @@ import {
   paths,
 } from '@/utils/routes';
 
-const LAMP = 'Walnut Desk Lamp';
-const ENTRY_ID = getSampleId(LAMP, 'Dimmer, solved');
+const ENTRY_ID = getSampleId(LAMP_NAME, 'Dimmer, solved');
 /** The sample's dates are relative to today, so a late date fills the year's calendar. */
 const SYSTEM_TIME = '2026-11-14T18:00:00';
 
@@ -37,14 +37,14 @@ for (const { paletteId, theme, colorScheme } of PALETTES) {
     await page.clock.setSystemTime(SYSTEM_TIME);
     await page.emulateMedia({ colorScheme });
     await openApp(page, paths.projects, { scenario: 'sample', theme, power: 'low' });
-    await captureScreen('projects', LAMP);
+    await captureScreen('projects', LAMP_NAME);
     await page.getByRole('tab', { name: 'Stories' }).click();
     await captureScreen('stories', 'Glaze tests');
     await page.locator('[aria-checked], [aria-selected]').getByText('Stoneware Mugs').click();
     await captureScreen('stories-filtered', 'Glaze tests');
     await page.getByRole('tab', { name: 'Calendar' }).click();
     await captureScreen('calendar', 'February');
-    await navigateTo(page, getProjectPath(getSampleId(LAMP)));
+    await navigateTo(page, getProjectPath(getSampleId(LAMP_NAME)));
     await captureScreen('timeline', 'First light');
     await page.getByRole('tab', { name: 'Cards' }).click();
     await captureScreen('cards', /^1 of /);

@@ -1,6 +1,4 @@
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './controls';
 
 export function getNote(page) {
   return page.frameLocator('iframe:visible').getByLabel('Note', { exact: true });

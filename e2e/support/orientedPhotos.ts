@@ -1,4 +1,4 @@
-/** The colours of an upright photo's quadrants, in reading order. */
+/** The colors of an upright photo's quadrants, in reading order. */
 export const UPRIGHT_COLORS = ['#f00', '#0f0', '#00f', '#fff'];
 
 /** For EXIF orientations 1 to 8, the indexes of `UPRIGHT_COLORS` in the stored pixels. */

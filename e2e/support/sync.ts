@@ -1,6 +1,6 @@
 import { paths } from '@/utils/routes';
 
-import { getButton } from './editor';
+import { closeSheet, getButton } from './controls';
 import { collectErrors, expect, openApp, setDevOptions, test as previewTest } from './preview';
 
 /** `otherPage` is a second device. Pass a random `account` option to isolate a test's cloud. */
@@ -13,15 +13,6 @@ export const test = previewTest.extend({
     expect(errors).toEqual([]);
   },
 });
-
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true }).last();
-}
-
-export async function closeSheet(page) {
-  await getButton(page.getByRole('dialog'), 'Close').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 /** Opens Settings with the `options` of `openApp`, and waits until the first sync has ended. */
 export async function openSyncedApp(page, options) {

@@ -10,31 +10,22 @@ import {
   paths,
 } from '@/utils/routes';
 
-import { getButton, getNote } from './editor';
+import { getButton, openSheet, pressButton } from './controls';
+import { getNote } from './editor';
 import { expect, navigateTo, openApp, setDevOptions, test } from './preview';
+import { DINGHY_NAME, LAMP_NAME, LONGEST_OBSTACLE_TITLE } from './sampleNames';
 
 const RECORD_NAMES = {
-  sample: { project: 'Walnut Desk Lamp', story: 'Wiring', entry: 'Dimmer, solved' },
+  sample: { project: LAMP_NAME, story: 'Wiring', entry: 'Dimmer, solved' },
   large: {
-    project: 'Clinker-Built Sailing Dinghy in Larch on Oak with a Lug Sail',
+    project: DINGHY_NAME,
     story: 'Frame 40: lofting, steaming and riveting',
     entry: 'Workshop log 20000',
   },
 };
-const LONGEST_OBSTACLE_TITLE =
-  'The garboard plank splits at the hood end whenever it comes out of the steam box';
-
-function pressButton(page, name) {
-  return getButton(page, name).last().click();
-}
 
 function selectTab(page, name) {
   return page.getByRole('tab', { name }).click();
-}
-
-async function openSheet(page, buttonName) {
-  await pressButton(page, buttonName);
-  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.9 });
 }
 
 async function visitSheet(page, buttonName, visitScreen) {
