@@ -6,7 +6,7 @@ import { getErrorCode } from '@/models/errors';
 
 import { playHaptic } from './playHaptic';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: 'error';
   action?: { label: string; onPress: () => void };

@@ -9,9 +9,9 @@ export type EntryCountsByDate = Record<LocalDate, number>;
 
 /** Indexes of a palette's `heatmap`, for 0, 1, 2–3 and 4+ entries. */
 export const SHADE_LEVELS = [0, 1, 2, 3] as const;
-export type ShadeLevel = (typeof SHADE_LEVELS)[number];
+type ShadeLevel = (typeof SHADE_LEVELS)[number];
 
-/** Counted in cells. Whole numbers are the centres of cells. */
+/** Counted in cells. Whole numbers are the centers of cells. */
 export interface GridPosition {
   rowIndex: number;
   columnIndex: number;

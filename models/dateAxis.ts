@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 
 import { type DateScale, getDateOffset } from './durationBar';
@@ -7,7 +8,6 @@ import type { DateRange } from './story';
 const AXIS_INSET = 10;
 const MIN_MINOR_TICK_SPACING = 3;
 const MIN_DAYS_PER_MONTH = 28;
-const MONTHS_PER_YEAR = 12;
 const DAY_STEPS = [1, 7];
 // Divisors of 12, so that every January gets a tick and can show its year.
 const MONTH_STEPS = [1, 2, 3, 6];
@@ -35,12 +35,12 @@ export interface DateAxis {
 
 /** Returns the number of months from January of year 0 to `date`. */
 function getMonthIndex(date: LocalDate): number {
-  return Number(date.slice(0, 4)) * MONTHS_PER_YEAR + Number(date.slice(5, 7)) - 1;
+  return Number(date.slice(0, 4)) * monthsInYear + Number(date.slice(5, 7)) - 1;
 }
 
 function getMonthStart(monthIndex: number): LocalDate {
-  const year = String(Math.floor(monthIndex / MONTHS_PER_YEAR)).padStart(4, '0');
-  const month = String((monthIndex % MONTHS_PER_YEAR) + 1).padStart(2, '0');
+  const year = String(Math.floor(monthIndex / monthsInYear)).padStart(4, '0');
+  const month = String((monthIndex % monthsInYear) + 1).padStart(2, '0');
   return `${year}-${month}-01`;
 }
 
@@ -52,8 +52,7 @@ function getDayWidth({ firstDate, lastDate, width, inset }: DateScale): number {
 function listMonthStarts(scale: DateScale, minSpacing: number): LocalDate[] {
   const minStep = minSpacing / (getDayWidth(scale) * MIN_DAYS_PER_MONTH);
   const monthStep =
-    MONTH_STEPS.find((step) => step >= minStep) ??
-    Math.ceil(minStep / MONTHS_PER_YEAR) * MONTHS_PER_YEAR;
+    MONTH_STEPS.find((step) => step >= minStep) ?? Math.ceil(minStep / monthsInYear) * monthsInYear;
   return range(getMonthIndex(scale.firstDate), getMonthIndex(scale.lastDate) + 1)
     .filter((monthIndex) => monthIndex % monthStep === 0)
     .map(getMonthStart);

@@ -9,7 +9,7 @@ export interface DateScale extends DateRange {
   inset: number;
 }
 
-export interface BarGeometry {
+interface BarGeometry {
   left: number;
   width: number;
   /** The center of each tick, measured from `left`. */

@@ -1,5 +1,5 @@
 /** Each code has a message for users under the same key in `locales/en/errors.json`. */
-export type JournalErrorCode =
+type JournalErrorCode =
   | 'entryEmpty'
   | 'noteTooLong'
   | 'noteUnsupported'
@@ -19,16 +19,16 @@ export class JournalError extends Error {
   }
 }
 
-const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space/i;
+const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space/i;
 
-function isStorageFullError(error: unknown): boolean {
+function isDiskFullError(error: unknown): boolean {
   if (typeof error !== 'object' || error === null) return false;
   // Only the root cause is inspected: Drizzle's wrapper quotes the user's text in its message.
-  if ('cause' in error && error.cause) return isStorageFullError(error.cause);
-  return 'message' in error && STORAGE_FULL_PATTERN.test(String(error.message));
+  if ('cause' in error && error.cause) return isDiskFullError(error.cause);
+  return 'message' in error && DISK_FULL_PATTERN.test(String(error.message));
 }
 
 export function getErrorCode(error: unknown): JournalErrorCode | 'storageFull' | 'unknown' {
   if (error instanceof JournalError) return error.code;
-  return isStorageFullError(error) ? 'storageFull' : 'unknown';
+  return isDiskFullError(error) ? 'storageFull' : 'unknown';
 }

@@ -16,7 +16,6 @@ const DATE_STYLES = {
   /** November 7, 2026 */
   longWithYear: { month: 'long', day: 'numeric', year: 'numeric' },
   weekday: { weekday: 'long' },
-  weekdayShort: { weekday: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
   month: { month: 'long' },
   monthShort: { month: 'short' },
@@ -26,7 +25,7 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-export interface FormatterOptions {
+interface FormatterOptions {
   locale: string;
   /** Null leaves the choice to the locale. */
   uses24HourClock: boolean | null;

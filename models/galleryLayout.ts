@@ -4,7 +4,7 @@ import type { EntryPhoto } from './entry';
 import { MAX_PHOTOS_PER_ENTRY } from './limits';
 
 /** `stacked` puts the rows below the first photo, and `wide` puts them beside it. */
-export type GalleryVariant = 'stacked' | 'wide';
+type GalleryVariant = 'stacked' | 'wide';
 
 const MAX_ASPECT_RATIO = 3;
 /** The limit keeps the start of the note on screen below a single portrait photo. */

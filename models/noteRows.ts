@@ -1,6 +1,6 @@
 import { dropRightWhile, sumBy } from 'es-toolkit';
 
-import { groupByTotalLength } from '@/utils/groupByTotalLength';
+import { chunkBySize } from '@/utils/chunkBySize';
 
 import { getBlockText, getDisplayDocument, type Note } from './note';
 import type { BlockNode, InlineNode, ListNode, TextBlockNode } from './richText';
@@ -85,8 +85,10 @@ export function getNoteRows(note: Note): NoteRow[] {
 
 /** Returns the first rows, as many as are cheap to mount at once. That is all of an ordinary note. */
 export function getLeadingRows(rows: readonly NoteRow[]): NoteRow[] {
-  const [leadingRows = []] = groupByTotalLength(rows, MAX_LEADING_LENGTH, (row) =>
-    Math.max(MIN_ROW_LENGTH, sumBy(row.content, getNodeLength)),
+  const [leadingRows = []] = chunkBySize(
+    rows,
+    (row) => Math.max(MIN_ROW_LENGTH, sumBy(row.content, getNodeLength)),
+    MAX_LEADING_LENGTH,
   );
   return leadingRows;
 }

@@ -1,25 +1,17 @@
 import { z } from 'zod';
 
-import { collapseWhitespace, isWithinLength } from '@/utils/text';
-
 import { MAX_OBSTACLE_DETAIL_LENGTH, MAX_OBSTACLE_TITLE_LENGTH } from './limits';
 import { countDaysBetween, type LocalDate, toLocalDate } from './localDate';
 import { idSchema, type Obstacle } from './records';
+import { createLineSchema, createMultilineSchema } from './textSchemas';
 
-/** Each issue message is a key of `locales/en/validation.json`. */
 export const obstacleInputSchema = z.object({
-  title: z
-    .string()
-    .overwrite(collapseWhitespace)
-    .min(1, 'obstacleTitleRequired')
-    .refine((title) => isWithinLength(title, MAX_OBSTACLE_TITLE_LENGTH), 'obstacleTitleTooLong'),
-  detail: z
-    .string()
-    .trim()
-    .refine(
-      (detail) => isWithinLength(detail, MAX_OBSTACLE_DETAIL_LENGTH),
-      'obstacleDetailTooLong',
-    ),
+  title: createLineSchema(
+    MAX_OBSTACLE_TITLE_LENGTH,
+    'obstacleTitleRequired',
+    'obstacleTitleTooLong',
+  ),
+  detail: createMultilineSchema(MAX_OBSTACLE_DETAIL_LENGTH, 'obstacleDetailTooLong'),
   entryIds: z.array(idSchema),
 });
 

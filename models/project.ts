@@ -1,26 +1,14 @@
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { collapseWhitespace, isWithinLength } from '@/utils/text';
-
 import { MAX_PROJECT_DESCRIPTION_LENGTH, MAX_PROJECT_NAME_LENGTH } from './limits';
 import { type LocalDate, localDateSchema } from './localDate';
 import { idSchema, type Project } from './records';
+import { createLineSchema, createMultilineSchema } from './textSchemas';
 
-/** Each issue message is a key of `locales/en/validation.json`. */
 export const projectInputSchema = z.object({
-  name: z
-    .string()
-    .overwrite(collapseWhitespace)
-    .min(1, 'projectNameRequired')
-    .refine((name) => isWithinLength(name, MAX_PROJECT_NAME_LENGTH), 'projectNameTooLong'),
-  description: z
-    .string()
-    .trim()
-    .refine(
-      (description) => isWithinLength(description, MAX_PROJECT_DESCRIPTION_LENGTH),
-      'projectDescriptionTooLong',
-    ),
+  name: createLineSchema(MAX_PROJECT_NAME_LENGTH, 'projectNameRequired', 'projectNameTooLong'),
+  description: createMultilineSchema(MAX_PROJECT_DESCRIPTION_LENGTH, 'projectDescriptionTooLong'),
   startDate: localDateSchema,
   coverPhotoId: idSchema.nullable(),
 });

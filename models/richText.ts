@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { parseJson } from '@/utils/parseJson';
+
 // The ProseMirror document schema of the editor. The two must accept the same nodes and marks.
 
 export type NoteMark =
@@ -77,9 +79,5 @@ export const noteDocumentSchema: z.ZodType<NoteDocument> = z.object({
 
 /** Returns null when `bodyRich` is not a document that the editor can load without loss. */
 export function parseNoteDocument(bodyRich: string): NoteDocument | null {
-  try {
-    return noteDocumentSchema.parse(JSON.parse(bodyRich));
-  } catch {
-    return null;
-  }
+  return parseJson(noteDocumentSchema, bodyRich);
 }

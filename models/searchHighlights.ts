@@ -13,7 +13,7 @@ const MAX_LEADING_LENGTH = 32;
 /** About 200 code units that end at a word boundary, so that no term spans two chunks. */
 const CHUNK = /.{1,200}\S*/g;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -1,4 +1,4 @@
-import { groupByTotalLength } from '@/utils/groupByTotalLength';
+import { chunkBySize } from '@/utils/chunkBySize';
 import { truncateGraphemes } from '@/utils/text';
 
 import type { InlineNode } from './richText';
@@ -23,8 +23,10 @@ function splitText(text: string): string[] {
  * view is laid out and rasterized whole, so one that is many screens tall is slow or stays blank.
  */
 export function splitInlineContent(content: readonly InlineNode[]): InlineNode[][] {
+  // An empty paragraph still takes a line.
+  if (content.length === 0) return [[]];
   const nodes = content.flatMap((node): InlineNode[] =>
     node.type === 'text' ? splitText(node.text).map((text) => ({ ...node, text })) : [node],
   );
-  return groupByTotalLength(nodes, MAX_PART_LENGTH, getNodeLength);
+  return chunkBySize(nodes, getNodeLength, MAX_PART_LENGTH);
 }

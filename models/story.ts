@@ -2,19 +2,15 @@ import { minBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { STORY_COLORS } from '@/constants/palettes';
-import { collapseWhitespace, isWithinLength } from '@/utils/text';
+import { collapseWhitespace } from '@/utils/text';
 
 import { MAX_STORY_NAME_LENGTH } from './limits';
 import { calculateDurationDays, type LocalDate } from './localDate';
 import { colorSchema, type Story } from './records';
+import { createLineSchema } from './textSchemas';
 
-/** Each issue message is a key of `locales/en/validation.json`. */
 export const storyInputSchema = z.object({
-  name: z
-    .string()
-    .overwrite(collapseWhitespace)
-    .min(1, 'storyNameRequired')
-    .refine((name) => isWithinLength(name, MAX_STORY_NAME_LENGTH), 'storyNameTooLong'),
+  name: createLineSchema(MAX_STORY_NAME_LENGTH, 'storyNameRequired', 'storyNameTooLong'),
   color: colorSchema,
 });
 

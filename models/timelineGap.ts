@@ -11,7 +11,7 @@ const GAP_UNITS = [
   { unit: 'week', dayCount: daysInWeek },
 ] as const;
 
-export interface TimelineGap {
+interface TimelineGap {
   direction: 'earlier' | 'later';
   unit: (typeof GAP_UNITS)[number]['unit'];
   count: number;

@@ -27,3 +27,7 @@ export function collapseWhitespace(text: string): string {
 export function getInitial(name: string): string {
   return truncateGraphemes(name.toUpperCase(), 1);
 }
+
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}

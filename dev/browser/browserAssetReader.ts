@@ -1,10 +1,11 @@
 import type { AssetReader } from '@/services/assetReader';
 import { Asset } from 'expo-asset';
 
+import { encodeBase64 } from '@/dev/encodeBase64';
+
 export const browserAssetReader: AssetReader = {
   readBase64: async (moduleId) => {
     const response = await fetch(Asset.fromModule(moduleId).uri);
-    const bytes = new Uint8Array(await response.arrayBuffer());
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    return encodeBase64(new Uint8Array(await response.arrayBuffer()));
   },
 };

@@ -7,7 +7,7 @@ import { isEqual } from 'es-toolkit';
 const DEFAULT_ACCOUNT: AccountStatus = { state: 'available', accountId: 'maker' };
 
 /** Devices that share one instance sync with each other. A file's URI stands for its bytes. */
-export interface MemorySyncStore extends SyncStore {
+interface MemorySyncStore extends SyncStore {
   /** Each `accountId` has its own data. */
   setAccountStatus: (status: AccountStatus) => void;
   /** Erases the current account's data, as its user can in the system settings. */

@@ -8,7 +8,7 @@ import type { DraftSession } from '@/services/editor/draftSession';
 
 import type { PageMessage } from './editorPage';
 
-export const READ_TIMEOUT_MS = 3000;
+export const NOTE_READ_TIMEOUT_MS = 3000;
 
 interface PageState {
   isReady: boolean;
@@ -47,7 +47,7 @@ export function createNoteChannel(
   function requestDocument(): Promise<void> {
     return new Promise((resolve) => {
       const messageId = generateUuid();
-      const timer = setTimeout(completeRequest, READ_TIMEOUT_MS);
+      const timer = setTimeout(completeRequest, NOTE_READ_TIMEOUT_MS);
       function completeRequest(): void {
         clearTimeout(timer);
         pendingRequests.delete(messageId);
@@ -114,7 +114,7 @@ export function createNoteChannel(
     if (!store.getState().isReady) return;
     await requestDocument();
     if (hasUnreadChange) {
-      throw new Error(`The page returned no valid document within ${READ_TIMEOUT_MS} ms`);
+      throw new Error(`The page returned no valid document within ${NOTE_READ_TIMEOUT_MS} ms`);
     }
   }
 

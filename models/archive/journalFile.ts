@@ -61,7 +61,7 @@ function assertSupportedVersion(formatVersion: unknown, maxVersion: number): voi
   }
 }
 
-function parseJson(text: string): unknown {
+function parseJournalJson(text: string): unknown {
   try {
     // trimStart also removes a byte order mark.
     return JSON.parse(text.trimStart());
@@ -89,7 +89,7 @@ function assertParentsExist(versions: readonly RecordVersion[]): void {
 
 /** Throws an ArchiveError unless all of `text` is valid. */
 export function parseJournal(text: string): JournalSnapshot {
-  const header = headerSchema.safeParse(parseJson(text));
+  const header = headerSchema.safeParse(parseJournalJson(text));
   if (!header.success) throw new ArchiveError('foreignFile', `format is not ${FORMAT_NAME}`);
   assertSupportedVersion(header.data.formatVersion, ARCHIVE_FORMAT_VERSION);
 

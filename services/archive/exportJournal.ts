@@ -9,6 +9,7 @@ import { getPhotoPath, JOURNAL_FILE_NAME } from '@/models/archive/archiveLayout'
 import { assertRestorable, type PlannedFile } from '@/models/archive/assertRestorable';
 import { serializeJournal } from '@/models/archive/journalFile';
 import type { Formatter } from '@/models/formatter';
+import { countUtf8Bytes } from '@/utils/text';
 
 import type { ArchiveDependencies } from './archiveDependencies';
 import type { ArchiveFile, ArchiveWriter } from './archiveService';
@@ -42,10 +43,6 @@ export interface ExportedArchive {
 interface PhotoFile extends PlannedFile {
   photoId: string;
   uri: string;
-}
-
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
 }
 
 async function listPhotoFiles(
@@ -97,14 +94,14 @@ export async function exportJournal(
   const journalText = serializeJournal(snapshot);
 
   // The pages are about as large as the journal, and each file is staged before it is zipped.
-  const textByteCount = 2 * countBytes(journalText) + fontCss.length;
+  const textByteCount = 2 * countUtf8Bytes(journalText) + fontCss.length;
   const photoByteCount = sumBy(photos, ({ byteCount }) => byteCount);
   await assertFreeSpace(archiveService, 2 * (textByteCount + photoByteCount));
 
   const writer = await archiveService.createWriter();
   const files: PlannedFile[] = [...photos];
   function addText(path: string, text: string): Promise<void> {
-    files.push({ path, byteCount: countBytes(text) });
+    files.push({ path, byteCount: countUtf8Bytes(text) });
     return writer.addText(path, text);
   }
 

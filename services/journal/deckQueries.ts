@@ -1,11 +1,11 @@
-import { and, count, desc, eq } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 
 import type { DeckPage } from '@/models/deck';
 import type { EntryListItem } from '@/models/entry';
 import type { Database } from '@/services/database/database';
 import { entries, projects } from '@/services/database/schema/records';
 
-import { buildEntryConditions, selectEntries } from './entryQueries';
+import { buildEntryConditions, NEWEST_FIRST, selectEntries } from './entryQueries';
 
 interface DeckPageQuery {
   projectId: string;
@@ -23,7 +23,7 @@ export function readDeckPage(
       .select({ id: entries.id })
       .from(entries)
       .where(and(eq(entries.projectId, projectId), eq(entries.deleted, false)))
-      .orderBy(desc(entries.localDate), desc(entries.occurredAt), desc(entries.id))
+      .orderBy(...NEWEST_FIRST)
       .limit(limit)
       .offset(startIndex);
     const entryIds = rows.map(({ id }) => id);

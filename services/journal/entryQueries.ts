@@ -31,6 +31,8 @@ export interface EntryListQuery extends EntryFilter {
   limit: number;
 }
 
+export const NEWEST_FIRST = [desc(entries.localDate), desc(entries.occurredAt), desc(entries.id)];
+
 export const listItemColumns = {
   id: entries.id,
   projectId: entries.projectId,

@@ -1,8 +1,10 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { EntryCursor } from '@/models/entry';
 import type { Database } from '@/services/database/database';
 import { entries, photos } from '@/services/database/schema/records';
+
+import { NEWEST_FIRST } from './entryQueries';
 
 export interface ProjectPhoto {
   id: string;
@@ -16,8 +18,6 @@ interface ProjectPhotoQuery {
   /** The number of entries whose photos to return. Entries without photos do not count. */
   entryLimit: number;
 }
-
-const NEWEST_FIRST = [desc(entries.localDate), desc(entries.occurredAt), desc(entries.id)];
 
 /** Returns one page of a project's photos, newest entry first. The first is the default cover. */
 export function listProjectPhotos(

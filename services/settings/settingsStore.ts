@@ -1,10 +1,11 @@
-import { attempt, isEqual, isPlainObject } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/models/settings';
 import { createEmitter, type Unsubscribe } from '@/utils/createEmitter';
+import { parseJson } from '@/utils/parseJson';
 
 /** The part of AsyncStorage that the store uses. */
-export interface KeyValueStorage {
+interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
 }
@@ -17,18 +18,14 @@ export interface SettingsStore {
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
-function parseSettings(json: string | null): Settings {
-  const [, value] = attempt<unknown, Error>(() => JSON.parse(json ?? '{}'));
-  return isPlainObject(value) ? settingsSchema.parse(value) : DEFAULT_SETTINGS;
-}
-
 export function createSettingsStore(storage: KeyValueStorage, storageKey: string): SettingsStore {
   const changeEvents = createEmitter();
   let settings = DEFAULT_SETTINGS;
 
   return {
     loadSettings: async () => {
-      settings = parseSettings(await storage.getItem(storageKey));
+      const json = await storage.getItem(storageKey);
+      settings = parseJson(settingsSchema, json ?? '{}') ?? DEFAULT_SETTINGS;
       changeEvents.emit();
     },
     getSettings: () => settings,

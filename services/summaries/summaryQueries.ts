@@ -10,7 +10,7 @@ import {
 } from '@/models/summaryRequest';
 import type { Database, DatabaseSession } from '@/services/database/database';
 import { entries, projects, summaries } from '@/services/database/schema/records';
-import { buildEntryConditions } from '@/services/journal/entryQueries';
+import { buildEntryConditions, NEWEST_FIRST } from '@/services/journal/entryQueries';
 
 const WHITESPACE = ' \t\r\n\u00a0';
 
@@ -32,7 +32,7 @@ export async function selectSummarySource(
     .from(entries)
     .innerJoin(projects, eq(projects.id, entries.projectId))
     .where(and(...conditions, sql`${noteText} <> ''`))
-    .orderBy(desc(entries.localDate), desc(entries.occurredAt), desc(entries.id))
+    .orderBy(...NEWEST_FIRST)
     .limit(MAX_SUMMARY_TEXT_COUNT + 1);
 
   return { ...capNoteTexts(notes.map(({ text }) => text)), entryCount: totals?.entryCount ?? 0 };

@@ -59,6 +59,13 @@ export interface PullPage {
   isResyncRequired: boolean;
 }
 
+export const RESYNC_PAGE: PullPage = {
+  records: [],
+  token: '',
+  hasMore: false,
+  isResyncRequired: true,
+};
+
 export interface PushResult {
   /** The given token, or one that also covers the pushed records so that they are not pulled. */
   token: string;

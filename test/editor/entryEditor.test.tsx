@@ -4,7 +4,7 @@ import { Platform, TextInput } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { READINESS_TIMEOUT_MS } from '@/components/editor/NoteField';
-import { READ_TIMEOUT_MS } from '@/hooks/editor/createNoteChannel';
+import { NOTE_READ_TIMEOUT_MS } from '@/hooks/editor/createNoteChannel';
 import { MAX_NOTE_LENGTH } from '@/models/limits';
 import { AUTOSAVE_INTERVAL_MS } from '@/services/editor/draftSession';
 import { createTestServices } from '@/test/support/createTestServices';
@@ -151,7 +151,7 @@ describe('Save', () => {
 
     typeNote('A B');
     await pressButton('Save entry');
-    await advanceTime(READ_TIMEOUT_MS);
+    await advanceTime(NOTE_READ_TIMEOUT_MS);
 
     expect(screen.getByText(/That didn’t work/)).toBeOnTheScreen();
     expect(screen).toHavePathname(getEntryEditorPath(entry.id));

@@ -4,7 +4,7 @@ import {
   runWithTimeout,
   TRANSFER_TIMEOUT_MS,
 } from '@/services/sync/runWithTimeout';
-import type { PullPage, SyncStore } from '@/services/sync/syncStore';
+import { RESYNC_PAGE, type SyncStore } from '@/services/sync/syncStore';
 
 import { PHOTO_ASSET_PREFIX } from './assets';
 import type { CloudKitContext } from './cloudKitContext';
@@ -14,7 +14,6 @@ import { readJournalRecord } from './journalRecords';
 import { MAX_REQUEST_RECORD_COUNT } from './sendBatches';
 
 const MISSING_ZONE_CODES = ['zoneNotFound', 'userDeletedZone', 'encryptedDataReset'];
-const RESYNC_PAGE: PullPage = { records: [], token: '', hasMore: false, isResyncRequired: true };
 
 async function fetchChanges(
   cloudKit: CloudKitModule,
@@ -60,7 +59,7 @@ async function readModifiedRecords(
   const records: WireRecord[] = [];
   for (const [recordName, result] of Object.entries(changes.modifications)) {
     if (recordName.startsWith(PHOTO_ASSET_PREFIX)) continue;
-    // A failed record fails the page, because the page's token would skip it for good.
+    // A failed record fails the page, because the page's token would skip it permanently.
     const record = await readJournalRecord(context, recordName, unwrapResult(result));
     if (record) records.push(record);
   }

@@ -1,6 +1,6 @@
 import { formatRecordKey } from '@/models/recordVersion';
 import { type WireRecord, wireRecordSchema } from '@/models/wireRecord';
-import { parseJson } from '@/services/sync/parseJson';
+import { parseJson } from '@/utils/parseJson';
 
 import { downloadAsset } from './assets';
 import type { CloudKitContext } from './cloudKitContext';

@@ -1,8 +1,9 @@
 import { chunk, maxBy } from 'es-toolkit';
 
-import { chunkBySize, countUtf8Bytes } from '@/services/sync/chunkBySize';
 import { runWithTimeout, TRANSFER_TIMEOUT_MS } from '@/services/sync/runWithTimeout';
 import { isBlockingError } from '@/services/sync/syncStore';
+import { chunkBySize } from '@/utils/chunkBySize';
+import { countUtf8Bytes } from '@/utils/text';
 
 import type { CloudKitContext } from './cloudKitContext';
 import { convertError, hasErrorCode, unwrapResult } from './cloudKitErrors';

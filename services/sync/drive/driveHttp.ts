@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { parseJson } from '@/services/sync/parseJson';
 import {
   REQUEST_TIMEOUT_MS,
   runWithTimeout,
@@ -8,6 +7,7 @@ import {
 } from '@/services/sync/runWithTimeout';
 import { SyncError, type SyncErrorCode } from '@/services/sync/syncStore';
 import type { Bytes } from '@/services/sync/transferFiles';
+import { parseJson } from '@/utils/parseJson';
 
 export interface DriveRequest {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -58,7 +58,7 @@ export function sendHttpRequest(
   });
 }
 
-function getErrorCode(status: number, reason: string): SyncErrorCode {
+function getSyncErrorCode(status: number, reason: string): SyncErrorCode {
   if (status === 401) return 'signedOut';
   if (status === 429) return 'rateLimited';
   if (status === 408 || status >= 500) return 'unreachable';
@@ -70,7 +70,7 @@ export function assertSuccess({ status, headers, body }: DriveResponse): void {
   const errorBody = parseJson(errorBodySchema, new TextDecoder().decode(body));
   const reason = errorBody?.error.errors[0]?.reason ?? 'unknown';
   throw new SyncError(
-    getErrorCode(status, reason),
+    getSyncErrorCode(status, reason),
     `Drive responded with status ${status} and reason ${reason}`,
     { retryAfterMs: (Number(headers.get('Retry-After')) || 0) * 1000 },
   );

@@ -1,9 +1,9 @@
 import { compact, difference, intersection, isSubset } from 'es-toolkit';
 import { z } from 'zod';
 
-import { chunkBySize } from '@/services/sync/chunkBySize';
-import { parseJson } from '@/services/sync/parseJson';
-import type { PullPage } from '@/services/sync/syncStore';
+import { type PullPage, RESYNC_PAGE } from '@/services/sync/syncStore';
+import { chunkBySize } from '@/utils/chunkBySize';
+import { parseJson } from '@/utils/parseJson';
 
 import type { DriveClient } from './createDriveClient';
 import {
@@ -74,7 +74,7 @@ export async function pullBatches(
     token === null
       ? await createFirstPosition(client, storeIds)
       : await resumePosition(client, listing, token);
-  if (!position) return { records: [], token: '', hasMore: false, isResyncRequired: true };
+  if (!position) return RESYNC_PAGE;
 
   const skippedIds = new Set([...position.appliedIds, ...position.missingIds]);
   const newFiles = batchFiles.filter(({ id }) => !skippedIds.has(id));

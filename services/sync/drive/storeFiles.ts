@@ -2,9 +2,10 @@ import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 
 import { type WireRecord, wireRecordSchema } from '@/models/wireRecord';
-import { chunkBySize, countUtf8Bytes } from '@/services/sync/chunkBySize';
-import { parseJson } from '@/services/sync/parseJson';
 import { isStorageFullError } from '@/services/sync/syncStore';
+import { chunkBySize } from '@/utils/chunkBySize';
+import { parseJson } from '@/utils/parseJson';
+import { countUtf8Bytes } from '@/utils/text';
 
 import type { DriveClient, DriveFile } from './createDriveClient';
 

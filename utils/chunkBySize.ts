@@ -19,7 +19,3 @@ export function chunkBySize<Item>(
   }
   return chunks;
 }
-
-export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
