@@ -75,6 +75,7 @@ export const radii = {
 } as const;
 
 export const sizes = {
+  cardBorder: 1,
   touchTarget: 44,
   button: 52,
   /** The widest that a single column of content grows on a tablet. */

@@ -9,7 +9,7 @@ interface ContentPadding {
   paddingBottom: number;
 }
 
-/** Centres content of at most `maxWidth` in the pane, clear of the insets and the action bar. */
+/** Centers content of at most `maxWidth` in the pane, clear of the insets and the action bar. */
 export function useContentPadding(maxWidth: number = sizes.contentWidth): ContentPadding {
   const width = usePaneWidth();
   const insets = useSafeAreaInsets();

@@ -11,7 +11,7 @@ import { ProgressStep } from './ProgressStep';
 
 export function ExportRow(): ReactNode {
   const { t } = useTranslation();
-  const { task, isSharing, shareFile, close } = useExport();
+  const { task, isSharing, shareFile, closeSheet } = useExport();
 
   function renderStep(): ReactNode {
     if (task.isRunning) {
@@ -42,7 +42,7 @@ export function ExportRow(): ReactNode {
         subtitle={t('archive.export.summary')}
         onPress={() => task.start()}
       />
-      <Sheet isOpen={step !== null} canSwipeToClose={!task.isRunning} onClose={close}>
+      <Sheet isOpen={step !== null} canSwipeToClose={!task.isRunning} onClose={closeSheet}>
         {step}
       </Sheet>
     </>

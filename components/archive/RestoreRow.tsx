@@ -14,7 +14,7 @@ const ICON = 'download-outline';
 
 export function RestoreRow(): ReactNode {
   const { t } = useTranslation();
-  const { openTask, restoreTask, pickFile, close } = useRestore();
+  const { openTask, restoreTask, pickFile, closeSheet } = useRestore();
 
   function renderStep(): ReactNode {
     if (openTask.isRunning) {
@@ -60,7 +60,7 @@ export function RestoreRow(): ReactNode {
         subtitle={t('archive.restore.summary')}
         onPress={pickFile}
       />
-      <Sheet isOpen={step !== null} canSwipeToClose={!isRunning} onClose={close}>
+      <Sheet isOpen={step !== null} canSwipeToClose={!isRunning} onClose={closeSheet}>
         {step}
       </Sheet>
     </>

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { InlineStatistic } from '@/components/ui/InlineStatistic';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import type { YearEntryCounts } from '@/hooks/calendar/useEntryCounts';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useDeviceState } from '@/hooks/useDeviceState';
@@ -18,7 +18,6 @@ import { applyAlpha } from '@/utils/color';
 import { MonthTile } from './MonthTile';
 import { ShadeLegend } from './ShadeLegend';
 
-const CARD_BORDER_WIDTH = 1;
 /** Narrows the months until the whole year fits the window's height. */
 const PORTRAIT_TABLET_GAP = 60;
 
@@ -50,7 +49,7 @@ export const YearCard = memo(function YearCard({
   const months = createCalendarYear(year, { entryCounts, firstWeekday });
   const entryCount = sumBy(months, (month) => month.entryCount);
   const { columnCount, gap } = getGridLayout(width, useWindowDimensions().height);
-  const monthWidth = (width - 2 * CARD_BORDER_WIDTH - (columnCount + 1) * gap) / columnCount;
+  const monthWidth = (width - 2 * sizes.cardBorder - (columnCount + 1) * gap) / columnCount;
 
   return (
     <Card style={[styles.card, { paddingHorizontal: gap }]}>

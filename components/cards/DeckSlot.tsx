@@ -11,7 +11,7 @@ import { createStyleHook } from '@/hooks/theme/createStyleHook';
 
 const ADJACENT_SCALE = 0.94;
 
-export interface DeckLayout {
+interface DeckLayout {
   deckWidth: number;
   cardWidth: number;
   /** The distance between the leading edges of adjacent cards. */
@@ -26,7 +26,7 @@ interface DeckSlotProps extends PropsWithChildren {
   layout: DeckLayout;
 }
 
-/** Returns the x of the card in front: centred, or at the margin at either end of the deck. */
+/** Returns the x of the card in front: centered, or at the margin at either end of the deck. */
 function calculateFrontX(position: number, layout: DeckLayout): number {
   'worklet';
   const { deckWidth, cardWidth, cardCount } = layout;

@@ -3,7 +3,6 @@ import { sumBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { NewEntryButton } from '@/components/ui/NewEntryButton';
@@ -11,6 +10,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { sizes, spacing } from '@/constants/theme';
 import { playHaptic } from '@/hooks/playHaptic';
 import { useBarWidth } from '@/hooks/useBarWidth';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useDeckPage } from '@/hooks/useDeckPage';
 import { useNewEntryEffect } from '@/hooks/useNewEntryEffect';
 import { useServices } from '@/hooks/useServices';
@@ -38,14 +38,14 @@ interface ProjectDeckProps {
 export function ProjectDeck({ projectId, days, onPressEntry }: ProjectDeckProps): ReactNode {
   const { t } = useTranslation();
   const { database } = useServices();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const isNarrow = useBarWidth() < MIN_REGULAR_WIDTH;
   const [requestedIndex, setRequestedIndex] = useState(0);
   const cardCount = sumBy(days, (day) => day.entryCount);
   const index = Math.min(requestedIndex, cardCount - 1);
   const selectedDate = findDateAtIndex(days, index);
   const pageQuery = useDeckPage(projectId, index);
-  const actionBarHeight = Math.max(insets.bottom, spacing.lg) + sizes.button;
+  const actionBarHeight = bottomInset + sizes.button;
 
   const selectDate = (localDate: string): void => setRequestedIndex(getDeckIndex(days, localDate));
   const { mutate: selectEntry } = useMutation({

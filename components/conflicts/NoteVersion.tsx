@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { NoteRowView } from '@/components/note/NoteRowView';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { radii, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { type ComparedRow, compareNoteRows } from '@/models/conflict';
@@ -38,7 +38,7 @@ export function NoteVersion({ label, note, otherNote }: NoteVersionProps): React
 
   return (
     <View>
-      <SectionLabel
+      <SectionHeading
         label={label}
         detail={hasDifference ? t('conflicts.differenceHint') : undefined}
       />

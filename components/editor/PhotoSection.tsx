@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
 import type { PhotoPickerControls } from '@/hooks/editor/usePhotoPicker';
 import { MAX_PHOTOS_PER_ENTRY } from '@/models/limits';
@@ -22,7 +22,7 @@ export function PhotoSection({ session, picker }: PhotoSectionProps): ReactNode 
   const photoCount = useStore(session.store, ({ draft }) => draft.content.photos.length);
   return (
     <View>
-      <SectionLabel
+      <SectionHeading
         label={t('editor.photos.title')}
         detail={t('common.lengthCounter', { length: photoCount, maxLength: MAX_PHOTOS_PER_ENTRY })}
         detailColor={photoCount >= MAX_PHOTOS_PER_ENTRY ? 'accent' : undefined}

@@ -9,6 +9,7 @@ import { useEntryView } from '@/hooks/entry/useEntryView';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useBarWidth } from '@/hooks/useBarWidth';
 import { useFormatter } from '@/hooks/useFormatter';
+import { getYear } from '@/models/calendar';
 import type { LocalDate } from '@/models/localDate';
 
 import { DeleteEntryButton } from './DeleteEntryButton';
@@ -30,7 +31,7 @@ export function EntryScreen({ entryId }: { entryId: string }): ReactNode {
 
   function formatTitle(localDate: LocalDate): string {
     // A date of another year includes that year, which leaves no room for full names.
-    const isCurrentYear = localDate.slice(0, 4) === today.slice(0, 4);
+    const isCurrentYear = getYear(localDate) === getYear(today);
     const hasFullNames = isCurrentYear && barWidth >= MIN_WIDTH_FOR_FULL_DATE;
     return formatDate(localDate, hasFullNames ? 'longWithWeekday' : 'shortWithWeekday');
   }

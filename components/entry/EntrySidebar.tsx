@@ -9,9 +9,9 @@ import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment } from '@/components/ui/Card';
 import { ColorDot } from '@/components/ui/ColorDot';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Statistic } from '@/components/ui/Statistic';
-import { radii, spacing } from '@/constants/theme';
+import { radii, sizes, spacing } from '@/constants/theme';
 import { useStories } from '@/hooks/journalQueries';
 import { useBarAnimation } from '@/hooks/stories/useBarAnimation';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
@@ -22,7 +22,6 @@ import { getStoryPath } from '@/utils/routes';
 
 export const SIDEBAR_WIDTH = 248;
 const ROW_PADDING = 14;
-const CARD_BORDER_WIDTH = 1;
 const BAR_HEIGHT = 14;
 
 /** Spans all of the project's stories, so a bar keeps its position from entry to entry. */
@@ -32,7 +31,7 @@ function createScale(entry: EntryDetail, projectStories: StoryOverview[]): DateS
   return {
     firstDate: dates.at(0) ?? entry.localDate,
     lastDate: dates.at(-1) ?? entry.localDate,
-    width: SIDEBAR_WIDTH - 2 * (ROW_PADDING + CARD_BORDER_WIDTH),
+    width: SIDEBAR_WIDTH - 2 * (ROW_PADDING + sizes.cardBorder),
     inset: BAR_HEIGHT / 2,
   };
 }
@@ -48,7 +47,7 @@ export function EntrySidebar({ entry }: { entry: EntryDetail }): ReactNode {
 
   return (
     <View style={styles.sidebar}>
-      <SectionLabel label={t('common.tabs.stories')} />
+      <SectionHeading label={t('common.tabs.stories')} />
       {stories.map((story, index) => (
         <CardSegment key={story.id} isFirst={index === 0} isLast={index === stories.length - 1}>
           <AppPressable onPress={() => router.push(getStoryPath(story.id))} style={styles.row}>

@@ -1,22 +1,16 @@
-import { type ReactNode, useState, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
-
-const DEBOUNCE_MS = 120;
+import { useSearchText } from '@/hooks/search/useSearchText';
 
 /** Holds the typed text itself, so that a keystroke renders no rows. */
 export function EntrySearchField({ onSearch }: { onSearch: (text: string) => void }): ReactNode {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => onSearch(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text, onSearch]);
+  const { text, changeText } = useSearchText(onSearch);
 
   return (
     <View style={styles.field}>
@@ -30,7 +24,7 @@ export function EntrySearchField({ onSearch }: { onSearch: (text: string) => voi
         autoCapitalize="none"
         enterKeyHint="search"
         clearButtonMode="while-editing"
-        onChangeText={setText}
+        onChangeText={changeText}
       />
     </View>
   );

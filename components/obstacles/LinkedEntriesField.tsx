@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useEntries } from '@/hooks/journalQueries';
 import type { ObstacleInput } from '@/models/obstacle';
 
@@ -39,7 +39,7 @@ export function LinkedEntriesField({
         const recentIds = latestEntries.slice(0, RECENT_ENTRY_COUNT).map(({ id }) => id);
         return (
           <View>
-            <SectionLabel
+            <SectionHeading
               label={t('obstacles.linkedEntries')}
               detail={t('obstacles.editor.chosenCount', { count: field.value.length })}
             />

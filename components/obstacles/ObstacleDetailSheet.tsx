@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EntryRow } from '@/components/ui/EntryRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Sheet } from '@/components/ui/sheet/Sheet';
 import { SheetBody } from '@/components/ui/sheet/SheetBody';
 import { SheetFooter } from '@/components/ui/sheet/SheetFooter';
@@ -86,7 +86,7 @@ export function ObstacleDetailSheet({
         ) : null}
         {linkedEntries.length > 0 && (
           <View>
-            <SectionLabel
+            <SectionHeading
               label={t('obstacles.linkedEntries')}
               detail={formatNumber(linkedEntries.length)}
             />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, StyleSheet } from 'react-native';
 
 import { ScreenList } from '@/components/ui/ScreenList';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ObstacleOverview } from '@/models/obstacle';
@@ -38,10 +38,10 @@ export function ObstacleList({ obstacles, onPressObstacle }: ObstacleListProps):
         return (
           <>
             {isFirst && (
-              <SectionLabel
+              <SectionHeading
                 label={t(`obstacles.sections.${state}`)}
                 detail={formatNumber(countObstacles(state))}
-                style={styles.sectionLabel}
+                style={styles.sectionHeading}
               />
             )}
             {state === 'open' ? (
@@ -62,7 +62,7 @@ export function ObstacleList({ obstacles, onPressObstacle }: ObstacleListProps):
 }
 
 const styles = StyleSheet.create({
-  sectionLabel: { marginTop: spacing.lg },
+  sectionHeading: { marginTop: spacing.lg },
   // With large text, the read-only bar is taller than the action bar that the list clears.
   footer: { height: spacing.xxxl },
 });

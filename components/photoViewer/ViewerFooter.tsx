@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { EntryDetail } from '@/models/entry';
 import { calculateDayNumber } from '@/models/localDate';
@@ -17,7 +17,7 @@ interface ViewerFooterProps extends PropsWithChildren {
 export function ViewerFooter({ entry, children }: ViewerFooterProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const dayNumber = calculateDayNumber(entry.projectStartDate, entry.localDate);
   const details = [
     formatDate(entry.localDate, 'shortWithWeekday'),
@@ -25,7 +25,7 @@ export function ViewerFooter({ entry, children }: ViewerFooterProps): ReactNode 
   ];
 
   return (
-    <View style={{ paddingBottom: Math.max(insets.bottom, spacing.lg) }}>
+    <View style={{ paddingBottom: bottomInset }}>
       <View style={styles.caption}>
         <AppText
           variant="heading"

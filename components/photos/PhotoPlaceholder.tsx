@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import type { ColorToken } from '@/constants/palettes';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 import { usePlaceholderState } from '@/hooks/sync/usePlaceholderState';
+import { useBarFontScale } from '@/hooks/useBarFontScale';
 import type { PhotoPlaceholderState } from '@/models/sync';
 import type { ImageSize } from '@/services/photos/photoStorage';
 
@@ -26,7 +27,7 @@ const ICONS: Record<PhotoPlaceholderState | 'loading', { name: IconName; color: 
 export function PhotoPlaceholder({ photoId }: { photoId: string }): ReactNode {
   const { t } = useTranslation();
   const state = usePlaceholderState(photoId);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
+  const fontScale = useBarFontScale();
   const [frame, setFrame] = useState<ImageSize>({ width: 0, height: 0 });
 
   const canFit = ({ width, height }: ImageSize): boolean =>

@@ -6,7 +6,7 @@ import { sceneStills } from '@/constants/sceneStills';
 import { shadows } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 
-/** In drawing order. `offset` is the signed distance from the centre, in tiles. */
+/** In drawing order. `offset` is the signed distance from the center, in tiles. */
 const TILES = [
   { themeId: 'forest', offset: -2 },
   { themeId: 'oceanDeep', offset: 2 },

@@ -10,6 +10,7 @@ import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useIsCompactUpgrade } from '@/hooks/pro/useIsCompactUpgrade';
 import { useTheme } from '@/hooks/theme/useTheme';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useContentPadding } from '@/hooks/useContentPadding';
 
 import { ThemeFan } from './ThemeFan';
@@ -33,13 +34,14 @@ export function UpgradeLayout({
   const { isAnimated } = useTheme();
   const isCompact = useIsCompactUpgrade();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const { paddingHorizontal } = useContentPadding(COLUMN_WIDTH);
   const headerMargins = {
     marginTop: insets.top,
     marginLeft: insets.left,
     marginRight: insets.right,
   };
-  const footerPadding = { paddingHorizontal, paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  const footerPadding = { paddingHorizontal, paddingBottom: bottomInset };
 
   return (
     <>

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Thumbnail } from '@/components/photos/Thumbnail';
+import { ProjectThumbnail } from '@/components/projects/ProjectThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { MAX_BAR_FONT_SCALE, typography } from '@/constants/theme';
+import { useBarFontScale } from '@/hooks/useBarFontScale';
 import { usePaneWidth } from '@/hooks/usePaneWidth';
 import type { ProjectOverview } from '@/models/project';
-import { getInitial } from '@/utils/text';
 
 /** In a narrower pane the name needs the space. */
 const MIN_WIDTH_FOR_THUMBNAIL = 360;
 
 export function CollapsedTitle({ project }: { project: ProjectOverview }): ReactNode {
   const { t } = useTranslation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
+  const fontScale = useBarFontScale();
   const lineHeight = Number(typography.captionSmall.lineHeight) * fontScale;
   const hasThumbnail = usePaneWidth() >= MIN_WIDTH_FOR_THUMBNAIL;
   const statistics = [
@@ -25,13 +25,7 @@ export function CollapsedTitle({ project }: { project: ProjectOverview }): React
 
   return (
     <View style={styles.row}>
-      {hasThumbnail && (
-        <Thumbnail
-          photoId={project.displayedCoverPhotoId}
-          monogram={getInitial(project.name)}
-          size={36}
-        />
-      )}
+      {hasThumbnail && <ProjectThumbnail project={project} size={36} />}
       <View style={styles.text}>
         <AppText
           role="heading"

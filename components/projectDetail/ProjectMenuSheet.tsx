@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ChoiceRow, ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Sheet } from '@/components/ui/sheet/Sheet';
 import { SheetBody } from '@/components/ui/sheet/SheetBody';
 import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
@@ -46,7 +46,7 @@ export function ProjectMenuSheet({ project, isOpen, onClose }: ProjectMenuSheetP
           </AppText>
         ) : null}
         <View role="radiogroup">
-          <SectionLabel label={t('projectDetail.menu.order')} />
+          <SectionHeading label={t('projectDetail.menu.order')} />
           <RowGroup>
             <ChoiceRow
               role="radio"

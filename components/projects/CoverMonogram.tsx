@@ -8,7 +8,7 @@ import { getInitial } from '@/utils/text';
 
 const SIZE = 92;
 
-/** The initial of `name` inside a centre mark. */
+/** The initial of `name` inside a center mark. */
 export function CoverMonogram({ name }: { name: string }): ReactNode {
   return (
     <View style={styles.monogram}>

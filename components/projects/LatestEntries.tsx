@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { EntryRow } from '@/components/ui/EntryRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useEntries } from '@/hooks/journalQueries';
 import { openEntry } from '@/hooks/openEntry';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -25,7 +25,7 @@ export function LatestEntries({ projectId }: { projectId: string }): ReactNode {
 
   return (
     <View>
-      <SectionLabel label={t('projects.latestEntries')} />
+      <SectionHeading label={t('projects.latestEntries')} />
       <QueryContent query={entriesQuery}>
         {(entries) => (
           <RowGroup>

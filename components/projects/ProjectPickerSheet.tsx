@@ -2,14 +2,14 @@ import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Thumbnail } from '@/components/photos/Thumbnail';
 import { ChoiceRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet } from '@/components/ui/sheet/Sheet';
 import { SheetHeader } from '@/components/ui/sheet/SheetHeader';
 import { SheetRowGroup } from '@/components/ui/sheet/SheetRowGroup';
 import { useProjects } from '@/hooks/journalQueries';
-import { getInitial } from '@/utils/text';
+
+import { ProjectThumbnail } from './ProjectThumbnail';
 
 interface ProjectChoicesProps {
   selectedProjectId: string | undefined;
@@ -44,13 +44,7 @@ function ProjectChoices({
             <ChoiceRow
               key={project.id}
               role="radio"
-              leading={
-                <Thumbnail
-                  photoId={project.displayedCoverPhotoId}
-                  monogram={getInitial(project.name)}
-                  size={40}
-                />
-              }
+              leading={<ProjectThumbnail project={project} size={40} />}
               title={project.name}
               value={t('common.entryCount', { count: project.entryCount })}
               isChecked={project.id === selectedProjectId}

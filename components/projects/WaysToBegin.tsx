@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { StoryEditorSheet } from '@/components/stories/StoryEditorSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useStories } from '@/hooks/journalQueries';
 import { getNewEntryPath } from '@/utils/routes';
 
@@ -24,7 +24,7 @@ export function WaysToBegin({ projectId }: { projectId: string }): ReactNode {
 
   return (
     <View>
-      <SectionLabel label={t('projects.waysToBegin.title')} />
+      <SectionHeading label={t('projects.waysToBegin.title')} />
       <RowGroup>
         <ListRow
           icon="camera-outline"

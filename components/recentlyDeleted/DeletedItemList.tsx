@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/ScreenList';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ConfirmSheet } from '@/components/ui/sheet/ConfirmSheet';
 import { spacing } from '@/constants/theme';
 import { useDeletedItemText, usePurgeItem, useRestoreItem } from '@/hooks/recentlyDeleted';
@@ -57,7 +57,7 @@ export function DeletedItemList({ items }: { items: DeletedItem[] }): ReactNode 
           keyExtractor={(item) => item.id}
           contentContainerStyle={{ paddingTop: spacing.sm }}
           ListHeaderComponent={
-            <SectionLabel
+            <SectionHeading
               label={t('recentlyDeleted.retention')}
               detail={t('recentlyDeleted.itemCount', { count: items.length })}
             />

@@ -1,5 +1,4 @@
-import { debounce } from 'es-toolkit';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
@@ -8,11 +7,10 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { fonts, MAX_BAR_FONT_SCALE, radii, sizes, spacing, typography } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigateBack';
+import { useSearchText } from '@/hooks/search/useSearchText';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useTheme } from '@/hooks/theme/useTheme';
 import { applyAlpha } from '@/utils/color';
-
-const DEBOUNCE_MS = 120;
 
 /** Holds the typed text itself, so that a keystroke renders no results. */
 export function SearchBar({ onSearch }: { onSearch: (text: string) => void }): ReactNode {
@@ -20,15 +18,8 @@ export function SearchBar({ onSearch }: { onSearch: (text: string) => void }): R
   const { palette, colorScheme } = useTheme();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const [text, setText] = useState('');
+  const { text, changeText } = useSearchText(onSearch);
   const [isFocused, setIsFocused] = useState(false);
-  const scheduleSearch = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
-  useEffect(() => scheduleSearch.cancel, [scheduleSearch]);
-
-  function changeText(nextText: string): void {
-    setText(nextText);
-    scheduleSearch(nextText);
-  }
 
   function clearText(): void {
     changeText('');

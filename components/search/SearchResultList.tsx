@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { CardSegment } from '@/components/ui/Card';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ScreenList } from '@/components/ui/ScreenList';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { SearchHit, SearchResults } from '@/models/searchResults';
@@ -38,7 +38,7 @@ export function SearchResultList({
     return (
       <>
         {isFirst && (
-          <SectionLabel
+          <SectionHeading
             label={hit.projectName}
             detail={formatNumber(matchCounts[hit.projectId] ?? 0)}
             style={styles.label}

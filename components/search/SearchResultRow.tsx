@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -7,17 +6,17 @@ import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { spacing } from '@/constants/theme';
+import { openEntry } from '@/hooks/openEntry';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getSnippet } from '@/models/searchHighlights';
 import type { SearchHit } from '@/models/searchResults';
-import { getEntryPath } from '@/utils/routes';
 
 import { HighlightedText } from './HighlightedText';
 
-function openEntry(entryId: string): void {
+function openResult(entryId: string): void {
   Keyboard.dismiss();
-  router.push(getEntryPath(entryId));
+  openEntry(entryId);
 }
 
 interface SearchResultRowProps {
@@ -39,7 +38,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   return (
     <AppPressable
       aria-label={[hit.title, snippet, storyNames, date].filter(Boolean).join(', ')}
-      onPress={() => openEntry(hit.id)}
+      onPress={() => openResult(hit.id)}
       style={styles.row}
     >
       <View style={styles.text}>

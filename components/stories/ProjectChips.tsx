@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Thumbnail } from '@/components/photos/Thumbnail';
+import { ProjectThumbnail } from '@/components/projects/ProjectThumbnail';
 import { Chip } from '@/components/ui/Chip';
 import { radii, spacing } from '@/constants/theme';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import type { ProjectOverview } from '@/models/project';
-import { getInitial } from '@/utils/text';
 
 interface ProjectChipsProps {
   projects: ProjectOverview[];
@@ -38,14 +37,7 @@ export function ProjectChips({
       renderItem={({ item: project }) => (
         <Chip
           label={project.name}
-          leading={
-            <Thumbnail
-              photoId={project.displayedCoverPhotoId}
-              monogram={getInitial(project.name)}
-              size={24}
-              borderRadius={radii.round}
-            />
-          }
+          leading={<ProjectThumbnail project={project} size={24} borderRadius={radii.round} />}
           isSelected={project.id === selectedProjectId}
           onPress={() => onChange(project.id)}
           style={styles.projectChip}

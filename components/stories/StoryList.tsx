@@ -6,8 +6,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/Card';
 import { ScreenList } from '@/components/ui/ScreenList';
-import { SectionLabel } from '@/components/ui/SectionLabel';
-import { MAX_BAR_FONT_SCALE, spacing } from '@/constants/theme';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { playHaptic } from '@/hooks/playHaptic';
 import { useBarAnimation } from '@/hooks/stories/useBarAnimation';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
@@ -24,7 +24,6 @@ import { StoryEditorSheet } from './StoryEditorSheet';
 import { STORY_ROW_PADDING, StoryRow } from './StoryRow';
 
 const AXIS_LABEL_WIDTH = 40;
-const CARD_BORDER_WIDTH = 1;
 
 interface StoryListProps {
   sections: StorySection[];
@@ -42,7 +41,7 @@ export function StoryList({ sections, showsProject = false }: StoryListProps): R
   const elapsedMs = useBarAnimation();
   const [editedStory, setEditedStory] = useState<StoryOverview | null>(null);
 
-  const margin = paddingHorizontal + CARD_BORDER_WIDTH + STORY_ROW_PADDING;
+  const margin = paddingHorizontal + sizes.cardBorder + STORY_ROW_PADDING;
   const width = usePaneWidth() - 2 * margin;
   const labelWidth = AXIS_LABEL_WIDTH * clamp(fontScale, 1, MAX_BAR_FONT_SCALE);
   const items = useMemo(
@@ -70,7 +69,7 @@ export function StoryList({ sections, showsProject = false }: StoryListProps): R
       case 'heading':
         // A heading is sticky only to push the previous section's axis off the screen.
         return isSticky ? null : (
-          <SectionLabel
+          <SectionHeading
             label={t(`stories.sections.${item.sectionName}.title`)}
             detail={t(`stories.sections.${item.sectionName}.detail`)}
             style={index > 0 && styles.laterHeading}

@@ -33,7 +33,7 @@ interface StoryPickerProps {
   onClose: () => void;
 }
 
-/** Selects any number of a project's stories, and creates new ones in place. */
+/** Selects any number of a project's stories, and creates new ones inline. */
 export function StoryPickerSheet({
   isOpen,
   ...props

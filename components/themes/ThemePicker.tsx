@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { spacing } from '@/constants/theme';
 import { useProjects } from '@/hooks/journalQueries';
 import { useContentPadding } from '@/hooks/useContentPadding';
@@ -42,10 +42,10 @@ export function ThemePicker(): ReactNode {
       <ScreenScrollView>
         <View role="radiogroup" aria-label={t('themes.title')} style={styles.choices}>
           <ClassicChoice photoIds={[getPhotoId(0), getPhotoId(1)]} isStacked={isLargeText} />
-          <SectionLabel
+          <SectionHeading
             label={t('themes.animatedSection')}
             detail={isLocked ? t('themes.includedWithPro') : undefined}
-            style={styles.sectionLabel}
+            style={styles.sectionHeading}
           />
           {chunk(ANIMATED_THEME_IDS, columnCount).map((rowThemeIds) => (
             <View key={rowThemeIds[0]} style={styles.row}>
@@ -78,6 +78,6 @@ export function ThemePicker(): ReactNode {
 const styles = StyleSheet.create({
   choices: { gap: spacing.sm, paddingTop: spacing.xs },
   // Reserves the height of the label's backing, so that a theme change moves nothing.
-  sectionLabel: { minHeight: 24, alignContent: 'center', marginTop: spacing.sm, marginBottom: 0 },
+  sectionHeading: { minHeight: 24, alignContent: 'center', marginTop: spacing.sm, marginBottom: 0 },
   row: { flexDirection: 'row', gap: spacing.sm },
 });

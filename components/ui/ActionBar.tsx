@@ -6,12 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useTheme } from '@/hooks/theme/useTheme';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { applyAlpha } from '@/utils/color';
 
 interface ActionBarProps extends PropsWithChildren {
   /**
    * `fill`: full-width buttons. `end`: one button at the trailing edge.
-   * `split`: a control at each edge. `group`: a centred pair in one container.
+   * `split`: a control at each edge. `group`: a centered pair in one container.
    */
   layout?: 'fill' | 'end' | 'split' | 'group';
 }
@@ -20,9 +21,10 @@ interface ActionBarProps extends PropsWithChildren {
 export function ActionBar({ layout = 'fill', children }: ActionBarProps): ReactNode {
   const { palette, isAnimated } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const styles = useStyles();
   const padding = {
-    paddingBottom: Math.max(insets.bottom, spacing.lg),
+    paddingBottom: bottomInset,
     paddingHorizontal: spacing.lg + Math.max(insets.left, insets.right),
   };
 

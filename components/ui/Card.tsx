@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { radii } from '@/constants/theme';
+import { radii, sizes } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 
 import { AppPressable } from './AppPressable';
@@ -38,7 +38,7 @@ const useStyles = createStyleHook(({ palette }) => ({
   card: {
     overflow: 'hidden',
     borderRadius: radii.card,
-    borderWidth: 1,
+    borderWidth: sizes.cardBorder,
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },

@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 
+import type { QueryState } from '@/hooks/useRecordQuery';
+
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 import { NotFoundState } from './NotFoundState';
-
-interface QueryState<Data> {
-  data: Data | null | undefined;
-  isError: boolean;
-  refetch: () => unknown;
-}
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;

@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
-  /** Custom content for the centre, below any title. */
+  /** Custom content for the center, below any title. */
   children?: ReactNode;
   backIcon?: 'chevron-back' | 'chevron-down' | 'close';
   onBack?: () => void;

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RowGroup } from './RowGroup';
-import { SectionLabel } from './SectionLabel';
+import { SectionHeading } from './SectionHeading';
 
 interface SectionProps extends PropsWithChildren {
   label: string;
@@ -13,7 +13,7 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ label, detail, children }: SectionProps): ReactNode {
   return (
     <View>
-      <SectionLabel label={label} detail={detail} />
+      <SectionHeading label={label} detail={detail} />
       <RowGroup>{children}</RowGroup>
     </View>
   );

@@ -9,7 +9,7 @@ import { applyAlpha } from '@/utils/color';
 import { countGraphemes } from '@/utils/text';
 
 import { FieldError } from './FieldError';
-import { SectionLabel } from './SectionLabel';
+import { SectionHeading } from './SectionHeading';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -48,7 +48,7 @@ export function TextField({
 
   return (
     <View>
-      <SectionLabel
+      <SectionHeading
         label={label}
         detail={details.filter(Boolean).join(' · ')}
         detailColor={hasCounter && length > lengthLimit ? 'danger' : undefined}

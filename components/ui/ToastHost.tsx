@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, radii, shadows, sizes, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { hideToast, useToastStore } from '@/hooks/toastStore';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { applyAlpha } from '@/utils/color';
 
@@ -19,7 +19,7 @@ const ACTION_BAR_OFFSET = sizes.button + spacing.xl;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const keyboardHeight = useKeyboardHeight();
   const toast = useToastStore((state) => state.toast);
 
@@ -31,7 +31,7 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const { message, tone, action } = toast;
-  const bottom = Math.max(insets.bottom, spacing.lg, keyboardHeight) + ACTION_BAR_OFFSET;
+  const bottom = Math.max(bottomInset, keyboardHeight) + ACTION_BAR_OFFSET;
 
   return (
     <View style={[styles.container, { bottom }]}>

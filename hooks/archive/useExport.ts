@@ -14,7 +14,7 @@ interface ExportFlow {
   task: CancellableTask<void, ExportedArchive>;
   isSharing: boolean;
   shareFile: (file: ArchiveFile) => void;
-  close: () => void;
+  closeSheet: () => void;
 }
 
 export function useExport(): ExportFlow {
@@ -28,7 +28,7 @@ export function useExport(): ExportFlow {
     return archive;
   });
 
-  function close(): void {
+  function closeSheet(): void {
     if (task.isRunning) return;
     // Another app may still be reading a shared file, so that one stays until the next launch.
     if (sharing.isIdle) task.result?.deleteFiles().catch(showErrorToast);
@@ -36,5 +36,5 @@ export function useExport(): ExportFlow {
     task.reset();
   }
 
-  return { task, isSharing: sharing.isPending, shareFile: sharing.mutate, close };
+  return { task, isSharing: sharing.isPending, shareFile: sharing.mutate, closeSheet };
 }

@@ -14,7 +14,7 @@ interface RestoreFlow {
   openTask: CancellableTask<ArchiveFile, OpenedArchive>;
   restoreTask: CancellableTask<OpenedArchive, RestoreResult>;
   pickFile: () => void;
-  close: () => void;
+  closeSheet: () => void;
 }
 
 export function useRestore(): RestoreFlow {
@@ -43,7 +43,7 @@ export function useRestore(): RestoreFlow {
     pickFile: () => {
       if (!picking.isPending) picking.mutate();
     },
-    close: () => {
+    closeSheet: () => {
       if (openTask.isRunning || restoreTask.isRunning) return;
       openTask.reset();
       restoreTask.reset();

@@ -1,15 +1,15 @@
-import { keepPreviousData, useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showUndoToast } from '@/hooks/toastStore';
-import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { type QueryState, useRecordQuery } from '@/hooks/useRecordQuery';
 import { useServices } from '@/hooks/useServices';
 import type { EntryDetail } from '@/models/entry';
 import { deleteEntry, restoreEntry } from '@/services/journal/entries';
 import { findEntry } from '@/services/journal/entryQueries';
 
 interface EntryView {
-  query: Pick<UseQueryResult<EntryDetail | null>, 'data' | 'isError' | 'refetch'>;
+  query: QueryState<EntryDetail>;
   deleteWithUndo: (entry: EntryDetail) => void;
 }
 

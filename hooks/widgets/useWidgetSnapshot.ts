@@ -1,20 +1,14 @@
 import { useMemo } from 'react';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { type QueryState, useRecordQuery } from '@/hooks/useRecordQuery';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import type { WidgetSnapshot } from '@/models/widgetSnapshot';
 import { buildWidgetSnapshot } from '@/services/widgets/buildWidgetSnapshot';
 import { readWidgetJournal } from '@/services/widgets/readWidgetJournal';
 
-interface SnapshotQuery {
-  data: WidgetSnapshot | undefined;
-  isError: boolean;
-  refetch: () => unknown;
-}
-
-export function useWidgetSnapshot(): SnapshotQuery {
+export function useWidgetSnapshot(): QueryState<WidgetSnapshot> {
   const services = useServices();
   const formatter = useFormatter();
   const settings = useSettings((currentSettings) => currentSettings);

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { SheetList } from '@/components/ui/sheet/SheetList';
+import { SEARCH_DEBOUNCE_MS } from '@/hooks/search/useSearchText';
 import { listObstacles } from '@/services/journal/obstacleQueries';
 import { deleteObstacle, setObstacleResolution } from '@/services/journal/obstacles';
 import { createProTestServices, createTestServices } from '@/test/support/createTestServices';
@@ -122,7 +123,7 @@ describe('with Pro', () => {
 
     await pressButton('Choose from all entries');
     await typeText('Search', 'elbow');
-    await advanceTime(200);
+    await advanceTime(SEARCH_DEBOUNCE_MS);
     fireEvent.press(await screen.findByRole('checkbox', { name: /^Drew the elbow/ }));
     await pressButton('Done');
     await pressButton('Save');

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useProject } from '@/hooks/journalQueries';
 
-export default function ProjectDetailScreen(): ReactNode {
+export default function ProjectRoute(): ReactNode {
   const { projectId, tab } = useLocalSearchParams<{ projectId: string; tab?: string }>();
   return (
     <Screen>

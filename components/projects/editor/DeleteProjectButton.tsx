@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Thumbnail } from '@/components/photos/Thumbnail';
+import { ProjectThumbnail } from '@/components/projects/ProjectThumbnail';
 import { Button } from '@/components/ui/Button';
 import { LabelBacking } from '@/components/ui/LabelBacking';
 import { ConfirmSheet } from '@/components/ui/sheet/ConfirmSheet';
@@ -11,7 +11,6 @@ import { useStories } from '@/hooks/journalQueries';
 import { useDeleteProject } from '@/hooks/projects/useDeleteProject';
 import { DELETION_RETENTION_DAYS } from '@/models/limits';
 import type { ProjectOverview } from '@/models/project';
-import { getInitial } from '@/utils/text';
 
 interface DeleteProjectButtonProps {
   project: ProjectOverview;
@@ -48,12 +47,7 @@ export function DeleteProjectButton({ project, onDeleted }: DeleteProjectButtonP
       <ConfirmSheet
         isOpen={isConfirming}
         illustration={
-          <Thumbnail
-            photoId={project.displayedCoverPhotoId}
-            monogram={getInitial(project.name)}
-            size={60}
-            borderRadius={radii.container}
-          />
+          <ProjectThumbnail project={project} size={60} borderRadius={radii.container} />
         }
         title={t('projects.deletion.title', { name: project.name })}
         message={message}

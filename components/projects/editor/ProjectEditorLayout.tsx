@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { DiscardChangesSheet } from '@/components/ui/sheet/DiscardChangesSheet';
 import { sizes, spacing } from '@/constants/theme';
 import type { DiscardGuard } from '@/hooks/projects/useDiscardGuard';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useContentPadding } from '@/hooks/useContentPadding';
 
 /** Keeps the focused field and the error message below it clear of the Save button. */
@@ -32,7 +32,7 @@ export function ProjectEditorLayout({
 }: ProjectEditorLayoutProps): ReactNode {
   const { t } = useTranslation();
   const padding = useContentPadding();
-  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const bottomInset = useBottomInset();
 
   return (
     <>

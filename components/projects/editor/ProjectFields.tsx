@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/components/ui/TextField';
-import { getValidationMessage } from '@/hooks/getValidationMessage';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { MAX_PROJECT_DESCRIPTION_LENGTH, MAX_PROJECT_NAME_LENGTH } from '@/models/limits';
 import type { ProjectInput } from '@/models/project';
 
@@ -18,42 +17,26 @@ export function ProjectFields({ form, shouldFocusName = false }: ProjectFieldsPr
   const { t } = useTranslation();
   return (
     <>
-      <Controller
+      <FormTextField
         control={form.control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('projects.editor.name')}
-            placeholder={t('projects.editor.namePlaceholder')}
-            value={field.value}
-            lengthLimit={MAX_PROJECT_NAME_LENGTH}
-            errorMessage={getValidationMessage(fieldState.error)}
-            autoFocus={shouldFocusName}
-            autoCapitalize="words"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onChangeText={field.onChange}
-            onSubmitEditing={() => form.setFocus('description')}
-          />
-        )}
+        label={t('projects.editor.name')}
+        placeholder={t('projects.editor.namePlaceholder')}
+        lengthLimit={MAX_PROJECT_NAME_LENGTH}
+        autoFocus={shouldFocusName}
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('description')}
       />
-      <Controller
+      <FormTextField
         control={form.control}
         name="description"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('projects.editor.description')}
-            placeholder={t('projects.editor.descriptionPlaceholder')}
-            value={field.value}
-            lengthLimit={MAX_PROJECT_DESCRIPTION_LENGTH}
-            errorMessage={getValidationMessage(fieldState.error)}
-            isOptional
-            multiline
-            onChangeText={field.onChange}
-          />
-        )}
+        label={t('projects.editor.description')}
+        placeholder={t('projects.editor.descriptionPlaceholder')}
+        lengthLimit={MAX_PROJECT_DESCRIPTION_LENGTH}
+        isOptional
+        multiline
       />
       <Controller
         control={form.control}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -33,7 +33,7 @@ export function StartDateField({ value, onChange }: StartDateFieldProps): ReactN
 
   return (
     <View>
-      <SectionLabel label={label} detail={t('projects.editor.startDateDetail')} />
+      <SectionHeading label={label} detail={t('projects.editor.startDateDetail')} />
       <AppPressable
         aria-label={`${label}, ${formattedDate}`}
         onPress={() => setIsPickerOpen(true)}

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-export interface SheetControls {
+interface SheetControls {
   requestClose: () => void;
 }
 

@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { LabelBacking } from './LabelBacking';
 import { SheetContext } from './sheet/SheetContext';
 
-interface SectionLabelProps {
+interface SectionHeadingProps {
   label: string;
   /** Secondary text at the end of the line. */
   detail?: string;
@@ -17,12 +17,12 @@ interface SectionLabelProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SectionLabel({
+export function SectionHeading({
   label,
   detail,
   detailColor = 'textTertiary',
   style,
-}: SectionLabelProps): ReactNode {
+}: SectionHeadingProps): ReactNode {
   const isLargeText = useIsLargeText();
   const Backing = use(SheetContext) ? View : LabelBacking;
   return (
