@@ -7,9 +7,12 @@ import { type LocalDate, toLocalDate } from './localDate';
 /** A date without entries has no key. */
 export type EntryCountsByDate = Record<LocalDate, number>;
 
-/** Indexes of a palette's `heatmap`, for 0, 1, 2–3 and 4+ entries. */
+/** Indexes of a palette's `heatmap`. */
 export const SHADE_LEVELS = [0, 1, 2, 3] as const;
 type ShadeLevel = (typeof SHADE_LEVELS)[number];
+
+/** The lowest entry count of each shade level. */
+export const SHADE_MIN_COUNTS = [0, 1, 2, 4] as const;
 
 /** Counted in cells. Whole numbers are the centers of cells. */
 export interface GridPosition {
@@ -47,9 +50,7 @@ interface CalendarOptions {
 const SNAP_DISTANCE = 1.5;
 
 export function getShadeLevel(entryCount: number): ShadeLevel {
-  if (entryCount >= 4) return 3;
-  if (entryCount >= 2) return 2;
-  return entryCount === 1 ? 1 : 0;
+  return SHADE_LEVELS.findLast((level) => entryCount >= SHADE_MIN_COUNTS[level]) ?? 0;
 }
 
 export function getYear(localDate: LocalDate): number {

@@ -15,6 +15,8 @@ export function createDeviceStatus(): StoreApi<DeviceState> {
 
   const setLowPower = (isLowPower: boolean): void => store.setState({ isLowPower });
   const setReducedMotion = (isReducedMotion: boolean): void => store.setState({ isReducedMotion });
+  const setScreenReaderEnabled = (isScreenReaderEnabled: boolean): void =>
+    store.setState({ isScreenReaderEnabled });
   const setNetworkState = ({ isConnected }: NetworkState): void =>
     store.setState({ isOnline: isConnected !== false });
 
@@ -25,12 +27,14 @@ export function createDeviceStatus(): StoreApi<DeviceState> {
     void Promise.allSettled([
       isLowPowerModeEnabledAsync().then(setLowPower),
       AccessibilityInfo.isReduceMotionEnabled().then(setReducedMotion),
+      AccessibilityInfo.isScreenReaderEnabled().then(setScreenReaderEnabled),
       getNetworkStateAsync().then(setNetworkState),
     ]);
   }
 
   addLowPowerModeListener(({ lowPowerMode }) => setLowPower(lowPowerMode));
   AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
+  AccessibilityInfo.addEventListener('screenReaderChanged', setScreenReaderEnabled);
   addNetworkStateListener(setNetworkState);
   AppState.addEventListener('change', (appState) => {
     store.setState({ isForeground: appState === 'active' });

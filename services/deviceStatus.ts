@@ -5,6 +5,7 @@ export interface DeviceState {
   isOnline: boolean;
   isLowPower: boolean;
   isReducedMotion: boolean;
+  isScreenReaderEnabled: boolean;
   /** 0 is Sunday and 6 is Saturday. */
   firstWeekday: number;
 }
@@ -14,6 +15,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   isOnline: true,
   isLowPower: false,
   isReducedMotion: false,
+  isScreenReaderEnabled: false,
   firstWeekday: 0,
 };
 

@@ -5,11 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme/useTheme';
-import { SHADE_LEVELS } from '@/models/calendar';
+import { SHADE_LEVELS, SHADE_MIN_COUNTS } from '@/models/calendar';
 
 export function ShadeLegend(): ReactNode {
   const { t } = useTranslation();
   const { heatmap } = useTheme().palette;
+
+  function formatCounts(minCount: number, nextMinCount: number | undefined): string {
+    if (nextMinCount === undefined) return t('calendar.legend.unbounded', { minCount });
+    const maxCount = nextMinCount - 1;
+    return t(`calendar.legend.${maxCount === minCount ? 'exact' : 'range'}`, {
+      minCount,
+      maxCount,
+    });
+  }
+
   return (
     <View accessible role="img" aria-label={t('calendar.legend.label')} style={styles.legend}>
       <AppText variant="caption" color="textTertiary" style={styles.title}>
@@ -20,7 +30,7 @@ export function ShadeLegend(): ReactNode {
           <View key={level} style={styles.level}>
             <View style={[styles.swatch, { backgroundColor: heatmap[level] }]} />
             <AppText variant="caption" color="textSecondary">
-              {t(`calendar.legend.level${level}`)}
+              {formatCounts(SHADE_MIN_COUNTS[level], SHADE_MIN_COUNTS[level + 1])}
             </AppText>
           </View>
         ))}

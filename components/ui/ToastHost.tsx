@@ -6,6 +6,7 @@ import { durations, radii, shadows, sizes, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { hideToast, useToastStore } from '@/hooks/toastStore';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useDeviceState } from '@/hooks/useDeviceState';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { applyAlpha } from '@/utils/color';
 
@@ -15,6 +16,8 @@ import { Icon } from './Icon';
 
 const MESSAGE_TIMEOUT_MS = 5000;
 const ACTION_TIMEOUT_MS = 10_000;
+/** A screen reader user reaches the action only after the screen's other controls. */
+const SCREEN_READER_ACTION_TIMEOUT_MS = 60_000;
 const ACTION_BAR_OFFSET = sizes.button + spacing.xl;
 
 export function ToastHost(): ReactNode {
@@ -22,12 +25,15 @@ export function ToastHost(): ReactNode {
   const bottomInset = useBottomInset();
   const keyboardHeight = useKeyboardHeight();
   const toast = useToastStore((state) => state.toast);
+  const actionTimeoutMs = useDeviceState((state) =>
+    state.isScreenReaderEnabled ? SCREEN_READER_ACTION_TIMEOUT_MS : ACTION_TIMEOUT_MS,
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(hideToast, toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
+    const timer = setTimeout(hideToast, toast.action ? actionTimeoutMs : MESSAGE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, actionTimeoutMs]);
 
   if (!toast) return null;
   const { message, tone, action } = toast;

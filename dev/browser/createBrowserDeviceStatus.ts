@@ -10,6 +10,7 @@ export function createBrowserDeviceStatus(): DeviceStatus {
     isForeground: !document.hidden,
     isOnline: navigator.onLine,
     isLowPower: false,
+    isScreenReaderEnabled: false,
     firstWeekday: locale.getWeekInfo().firstDay % 7,
     isReducedMotion: reducedMotionQuery.matches,
   });
