@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { BrowserEditorView } from './browser/BrowserEditorView';
 import { emulateFontScale } from './browser/emulateFontScale';
+import { keepCoveredScreenLayout } from './browser/keepCoveredScreenLayout';
 import { openBrowserPhotoDirectory } from './browser/openBrowserPhotoDirectory';
 import { createDevServices } from './createDevServices';
 import { devOptions, getLaunchParameter } from './devOptions';
@@ -32,7 +33,8 @@ export async function createDevApp(): Promise<ComponentType> {
   if (devOptions.getState().database === 'working') {
     await seedScenario(scenarioName, services, photoDirectory);
   }
-  if (!isBrowser) await registerDevMenu();
+  if (isBrowser) keepCoveredScreenLayout();
+  else await registerDevMenu();
   const fontScale = getLaunchParameter('fontScale', ['1.3', '1.5', '2']);
   if (fontScale) emulateFontScale(Number(fontScale));
 

@@ -11,7 +11,7 @@ import { type PageContext, renderCover, renderDocument } from './pageParts';
 import { renderNote } from './renderNote';
 import { renderStories } from './renderStories';
 
-/** A browser may print a lazy image as a blank, so only a page too large to load at once has any. */
+/** A browser may print a lazy image as a blank, so only very large pages load images lazily. */
 const MAX_EAGER_PHOTO_COUNT = 500;
 
 interface BuildLogContext extends PageContext {
