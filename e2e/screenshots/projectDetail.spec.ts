@@ -24,11 +24,14 @@ async function captureTabs(page, suffix) {
   await captureScreenshot(page, `projectDetail/timeline-${suffix}`);
   await scrollTimeline(page, 700);
   await captureScreenshot(page, `projectDetail/scrolled-${suffix}`);
+  // Each tab keeps its position, so it is reset for the next capture.
+  await scrollTimeline(page, -700);
   await page.getByRole('tab', { name: 'Cards' }).click();
   await page.getByRole('slider').waitFor();
   await captureScreenshot(page, `projectDetail/cards-${suffix}`);
   await page.getByRole('button', { name: 'Next card' }).click();
   await captureScreenshot(page, `projectDetail/second-card-${suffix}`);
+  await page.getByRole('button', { name: 'Previous card' }).click();
 }
 
 test('sample project', async ({ page }) => {
