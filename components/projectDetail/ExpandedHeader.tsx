@@ -4,6 +4,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 
 import { SummaryTile } from '@/components/summaries/SummaryTile';
 import { sizes, spacing } from '@/constants/theme';
+import type { SummaryControl } from '@/hooks/summaries/useSummaryControl';
 import { type CollapsingHeader, EXPANDED_FADE_RANGE } from '@/hooks/useCollapsingHeader';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -15,10 +16,15 @@ import { StatisticsCard } from './StatisticsCard';
 interface ExpandedHeaderProps {
   project: ProjectOverview;
   header: CollapsingHeader;
+  summaryControl: SummaryControl;
 }
 
 /** The cover and statistics. They are list content, so a drag that starts on them scrolls. */
-export function ExpandedHeader({ project, header }: ExpandedHeaderProps): ReactNode {
+export function ExpandedHeader({
+  project,
+  header,
+  summaryControl,
+}: ExpandedHeaderProps): ReactNode {
   const { expansion, isCollapsed, collapsedHeight, setExpandedHeight } = header;
   const { paddingHorizontal } = useContentPadding();
   const flexDirection = useIsLargeText() ? 'column' : 'row';
@@ -35,7 +41,7 @@ export function ExpandedHeader({ project, header }: ExpandedHeaderProps): ReactN
       <CoverBanner project={project} barHeight={collapsedHeight} />
       <View style={[styles.statistics, { flexDirection, paddingHorizontal }]}>
         <StatisticsCard project={project} />
-        <SummaryTile project={project} />
+        <SummaryTile control={summaryControl} />
       </View>
     </Animated.View>
   );

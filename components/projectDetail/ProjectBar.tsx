@@ -10,6 +10,7 @@ import { SummaryIconButton } from '@/components/summaries/SummaryIconButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import { navigateBack } from '@/hooks/navigateBack';
+import type { SummaryControl } from '@/hooks/summaries/useSummaryControl';
 import { COLLAPSED_FADE_RANGE, type CollapsingHeader } from '@/hooks/useCollapsingHeader';
 import type { ProjectOverview } from '@/models/project';
 
@@ -19,10 +20,11 @@ import { ProjectMenuSheet } from './ProjectMenuSheet';
 interface ProjectBarProps {
   project: ProjectOverview;
   header: CollapsingHeader;
+  summaryControl: SummaryControl;
 }
 
 /** Back and the project menu, with the project's name between them once the cover has gone. */
-export function ProjectBar({ project, header }: ProjectBarProps): ReactNode {
+export function ProjectBar({ project, header, summaryControl }: ProjectBarProps): ReactNode {
   const { expansion, isCollapsed, collapsedHeight } = header;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -51,7 +53,7 @@ export function ProjectBar({ project, header }: ProjectBarProps): ReactNode {
       <Animated.View aria-hidden={!isCollapsed} style={[styles.title, fadeStyle]}>
         <CollapsedTitle project={project} />
       </Animated.View>
-      {isCollapsed && <SummaryIconButton project={project} />}
+      {isCollapsed && <SummaryIconButton control={summaryControl} />}
       <IconButton
         icon="ellipsis-horizontal"
         label={t('projectDetail.menu.open')}

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 
 import { ProjectObstacles } from '@/components/obstacles/ProjectObstacles';
 import { ProjectStories } from '@/components/stories/ProjectStories';
+import { SummarySheet } from '@/components/summaries/SummarySheet';
 import { TabPanel } from '@/components/ui/TabPanel';
 import { sizes } from '@/constants/theme';
+import { useSummaryControl } from '@/hooks/summaries/useSummaryControl';
 import { useCollapsingHeader } from '@/hooks/useCollapsingHeader';
 import type { ProjectOverview } from '@/models/project';
 import type { ProjectTab } from '@/utils/routes';
@@ -30,11 +32,13 @@ export function ProjectPane({
   onPressEntry,
 }: ProjectPaneProps): ReactNode {
   const header = useCollapsingHeader(tab === 'timeline');
+  // The sheet's buttons remount as the header changes, so its state is kept here.
+  const summaryControl = useSummaryControl();
   const tabBarBottom = header.collapsedHeight + sizes.touchTarget;
 
   return (
     <>
-      <ProjectBar project={project} header={header} />
+      <ProjectBar project={project} header={header} summaryControl={summaryControl} />
       <StickyTabBar
         projectId={project.id}
         header={header}
@@ -45,6 +49,7 @@ export function ProjectPane({
         <TimelineTab
           project={project}
           header={header}
+          summaryControl={summaryControl}
           selectedEntryId={selectedEntryId}
           onPressEntry={onPressEntry}
         />
@@ -58,6 +63,11 @@ export function ProjectPane({
       <TabPanel isSelected={tab === 'obstacles'} top={tabBarBottom}>
         <ProjectObstacles projectId={project.id} onPressEntry={onPressEntry} />
       </TabPanel>
+      <SummarySheet
+        target={{ projectId: project.id }}
+        title={project.name}
+        {...summaryControl.sheetProps}
+      />
     </>
   );
 }

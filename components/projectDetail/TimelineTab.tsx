@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NewEntryButton } from '@/components/ui/NewEntryButton';
 import { useDrafts } from '@/hooks/journalQueries';
+import type { SummaryControl } from '@/hooks/summaries/useSummaryControl';
 import type { CollapsingHeader } from '@/hooks/useCollapsingHeader';
 import { useSettings } from '@/hooks/useSettings';
 import type { ProjectOverview } from '@/models/project';
@@ -20,6 +21,7 @@ import { SceneOverlay } from './SceneOverlay';
 interface TimelineTabProps {
   project: ProjectOverview;
   header: CollapsingHeader;
+  summaryControl: SummaryControl;
   selectedEntryId: string | undefined;
   onPressEntry: (entryId: string) => void;
 }
@@ -27,6 +29,7 @@ interface TimelineTabProps {
 export function TimelineTab({
   project,
   header,
+  summaryControl,
   selectedEntryId,
   onPressEntry,
 }: TimelineTabProps): ReactNode {
@@ -47,7 +50,7 @@ export function TimelineTab({
           order={order}
           header={
             <>
-              <ExpandedHeader project={project} header={header} />
+              <ExpandedHeader project={project} header={header} summaryControl={summaryControl} />
               {draftsQuery.isError && (
                 <Banner
                   icon="alert-circle-outline"

@@ -4,16 +4,13 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { LockBadge } from '@/components/ui/LockBadge';
 import { radii } from '@/constants/theme';
-import { useSummaryControl } from '@/hooks/summaries/useSummaryControl';
+import type { SummaryControl } from '@/hooks/summaries/useSummaryControl';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
-import type { ProjectOverview } from '@/models/project';
-
-import { SummarySheet } from './SummarySheet';
 
 /** The summary control of the collapsed project header. */
-export function SummaryIconButton({ project }: { project: ProjectOverview }): ReactNode {
+export function SummaryIconButton({ control }: { control: SummaryControl }): ReactNode {
   const styles = useStyles();
-  const { isLocked, accessibilityLabel, openSheet, sheetProps } = useSummaryControl();
+  const { isLocked, accessibilityLabel, openSheet } = control;
   return (
     <View>
       <IconButton icon="sparkles" color="accent" label={accessibilityLabel} onPress={openSheet} />
@@ -22,7 +19,6 @@ export function SummaryIconButton({ project }: { project: ProjectOverview }): Re
           <LockBadge />
         </View>
       )}
-      <SummarySheet target={{ projectId: project.id }} title={project.name} {...sheetProps} />
     </View>
   );
 }

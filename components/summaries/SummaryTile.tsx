@@ -8,39 +8,33 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { LockBadge } from '@/components/ui/LockBadge';
 import { MAX_BAR_FONT_SCALE, radii, spacing } from '@/constants/theme';
-import { useSummaryControl } from '@/hooks/summaries/useSummaryControl';
+import type { SummaryControl } from '@/hooks/summaries/useSummaryControl';
 import { createStyleHook } from '@/hooks/theme/createStyleHook';
 import { useTheme } from '@/hooks/theme/useTheme';
-import type { ProjectOverview } from '@/models/project';
 import { applyAlpha } from '@/utils/color';
 
-import { SummarySheet } from './SummarySheet';
-
 /** The summary control of the expanded project header. */
-export function SummaryTile({ project }: { project: ProjectOverview }): ReactNode {
+export function SummaryTile({ control }: { control: SummaryControl }): ReactNode {
   const { t } = useTranslation();
   const { palette } = useTheme();
   const styles = useStyles();
-  const { isLocked, accessibilityLabel, openSheet, sheetProps } = useSummaryControl();
+  const { isLocked, accessibilityLabel, openSheet } = control;
   return (
-    <>
-      <Card aria-label={accessibilityLabel} onPress={openSheet} style={styles.tile}>
-        <LinearGradient
-          colors={[palette.accentMuted, applyAlpha(palette.accent, 0)]}
-          style={StyleSheet.absoluteFill}
-        />
-        <Icon name="sparkles" color="accent" />
-        <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {t('summaries.title')}
-        </AppText>
-        {isLocked && (
-          <View style={styles.lock}>
-            <LockBadge />
-          </View>
-        )}
-      </Card>
-      <SummarySheet target={{ projectId: project.id }} title={project.name} {...sheetProps} />
-    </>
+    <Card aria-label={accessibilityLabel} onPress={openSheet} style={styles.tile}>
+      <LinearGradient
+        colors={[palette.accentMuted, applyAlpha(palette.accent, 0)]}
+        style={StyleSheet.absoluteFill}
+      />
+      <Icon name="sparkles" color="accent" />
+      <AppText variant="captionMedium" color="accent" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {t('summaries.title')}
+      </AppText>
+      {isLocked && (
+        <View style={styles.lock}>
+          <LockBadge />
+        </View>
+      )}
+    </Card>
   );
 }
 

@@ -86,16 +86,18 @@ test('project without notes', async ({ page }) => {
   await captureVariants(page, 'summaries/nothing-to-summarize');
 });
 
-test('locked controls, and a build without a server', async ({ page }) => {
-  await openApp(page, STORY_PATH, { scenario: 'sample', store: 'lapsed', summary: 'unconfigured' });
+test('locked controls', async ({ page }) => {
+  await openApp(page, STORY_PATH, { scenario: 'sample', store: 'lapsed' });
   await getButton(page, 'AI summary, needs Pro').waitFor();
   await captureVariants(page, 'summaries/story-locked');
   await navigateTo(page, getProjectPath(PROJECT_ID, 'stories'));
   await captureScreenshot(page, 'summaries/project-locked-collapsed');
   await navigateTo(page, getProjectPath(getSampleId('Cedar Canoe')));
   await captureVariants(page, 'summaries/project-locked');
+});
 
-  await setDevOptions(page, { store: 'working' });
+test('a build without a server', async ({ page }) => {
+  await openApp(page, STORY_PATH, { scenario: 'sample', summary: 'unconfigured' });
   await pressButton(page, 'AI summary');
   await captureScreenshot(page, 'summaries/not-configured');
 });

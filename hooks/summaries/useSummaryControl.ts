@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useProGate } from '@/hooks/useProGate';
 import { useServices } from '@/hooks/useServices';
 
-interface SummaryControl {
+export interface SummaryControl {
   isLocked: boolean;
   accessibilityLabel: string;
   openSheet: () => void;

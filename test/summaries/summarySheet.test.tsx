@@ -1,12 +1,12 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { generateSummary } from '@/services/summaries/generateSummary';
 import { SummaryRateLimitError } from '@/services/summaries/summaryService';
 import { FAKE_SUMMARY_TEXT } from '@/test/support/fakes/fakeSummaryService';
 import { editEntry, insertEntry } from '@/test/support/journalBuilders';
-import { renderApp } from '@/test/support/renderApp';
+import { advanceTime, renderApp } from '@/test/support/renderApp';
 import { pressButton } from '@/test/support/screenActions';
-import { getStoryPath, paths } from '@/utils/routes';
+import { getProjectPath, getStoryPath, paths } from '@/utils/routes';
 
 import { createSummaryJournal } from './createSummaryJournal';
 
@@ -131,4 +131,15 @@ test('withdraws consent in Settings, even after Pro lapses', async () => {
   await pressButton('Withdraw consent');
 
   expect(services.settingsStore.getSettings().consentedProviderName).toBeNull();
+});
+
+test('stays open when the timeline beneath it restarts', async () => {
+  const { services, projectId } = await createSummaryJournal();
+  await renderApp(services, getProjectPath(projectId));
+  await pressButton('AI summary');
+
+  await act(() => services.settingsStore.updateSettings({ timelineOrder: 'oldestFirst' }));
+  await advanceTime();
+
+  expect(await screen.findByText(FAKE_SUMMARY_TEXT)).toBeOnTheScreen();
 });
