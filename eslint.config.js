@@ -59,6 +59,7 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'object-shorthand': 'error',
       'import/order': [

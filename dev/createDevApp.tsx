@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
+import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
+
 import { AppRoot } from '@/AppRoot';
 import { THEME_IDS } from '@/models/theme';
 import { createPhotoDirectory } from '@/platform/photos/createPhotoDirectory';
 import { platformComponents } from '@/platform/platformComponents';
-import { router } from 'expo-router';
-import type { ComponentType } from 'react';
-import { Platform } from 'react-native';
 
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { BrowserEditorView } from './browser/BrowserEditorView';
@@ -22,7 +23,7 @@ export async function createDevApp(): Promise<ComponentType> {
   const scenarioName = await selectScenario();
   const openPhotoDirectory = isBrowser ? openBrowserPhotoDirectory : createPhotoDirectory;
   const photoDirectory = await openPhotoDirectory(`${scenarioName}-photos`);
-  const services = createDevServices(scenarioName, photoDirectory);
+  const services = await createDevServices(scenarioName, photoDirectory);
   const components = isBrowser
     ? { EditorView: BrowserEditorView, DatePicker: BrowserDatePicker }
     : platformComponents;

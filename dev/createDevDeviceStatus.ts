@@ -1,7 +1,8 @@
-import { createDeviceStatus } from '@/platform/createDeviceStatus';
-import type { DeviceState, DeviceStatus } from '@/services/deviceStatus';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+
+import { createDeviceStatus } from '@/platform/createDeviceStatus';
+import type { DeviceState, DeviceStatus } from '@/services/deviceStatus';
 
 import { createBrowserDeviceStatus } from './browser/createBrowserDeviceStatus';
 import { devOptions } from './devOptions';

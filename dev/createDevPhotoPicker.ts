@@ -1,6 +1,7 @@
+import { Platform } from 'react-native';
+
 import { photoPicker } from '@/platform/photos/photoPicker';
 import type { PhotoPicker } from '@/services/photos/photoPicker';
-import { Platform } from 'react-native';
 
 import { browserPhotoPicker } from './browser/browserPhotoPicker';
 import { devOptions } from './devOptions';

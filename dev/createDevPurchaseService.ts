@@ -1,3 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addMonths, startOfToday } from 'date-fns';
+import { delay } from 'es-toolkit';
+
 import {
   type Entitlement,
   type Offer,
@@ -8,9 +12,6 @@ import {
 import { APP_STORE_URLS } from '@/platform/purchases/storeUrls';
 import type { DeviceStatus } from '@/services/deviceStatus';
 import type { PurchaseService } from '@/services/purchases/purchaseService';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addMonths, startOfToday } from 'date-fns';
-import { delay } from 'es-toolkit';
 
 import { devOptions } from './devOptions';
 import { type ScenarioName, SCENARIOS } from './scenarios';

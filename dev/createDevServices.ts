@@ -1,3 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance, Platform } from 'react-native';
+
 import { assetReader } from '@/platform/editor/assetReader';
 import { imageEncoder } from '@/platform/photos/imageEncoder';
 import { createDatabase } from '@/services/database/database';
@@ -5,8 +8,6 @@ import { createPhotoStorage, type PhotoDirectory } from '@/services/photos/photo
 import type { Services } from '@/services/services';
 import { createSettingsStore } from '@/services/settings/settingsStore';
 import { createSyncEngine } from '@/services/sync/createSyncEngine';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Appearance, Platform } from 'react-native';
 
 import { createDevArchiveService } from './archive/createDevArchiveService';
 import { browserAppearance } from './browser/browserAppearance';
@@ -23,10 +24,10 @@ import { createDevSyncStore } from './sync/createDevSyncStore';
 const isBrowser = Platform.OS === 'web';
 
 /** Each scenario has its own database, settings and photos. */
-export function createDevServices(
+export async function createDevServices(
   scenarioName: ScenarioName,
   photoDirectory: PhotoDirectory,
-): Services {
+): Promise<Services> {
   const database = createDatabase(() => openDevConnection(`${scenarioName}.db`));
   const settingsStore = createSettingsStore(AsyncStorage, `${scenarioName}.settings`);
   const deviceStatus = createDevDeviceStatus();
@@ -45,7 +46,7 @@ export function createDevServices(
     photoPicker: createDevPhotoPicker(),
     assetReader: isBrowser ? browserAssetReader : assetReader,
     widgetService: createDevWidgetService(),
-    archiveService: createDevArchiveService(),
+    archiveService: await createDevArchiveService(),
     purchaseService: createDevPurchaseService(scenarioName, deviceStatus),
     syncEngine: createSyncEngine({ database, deviceStatus, photoStorage, syncStore }),
     summaryService: createDevSummaryService(deviceStatus),

@@ -1,8 +1,9 @@
+import { compact, delay, maxBy } from 'es-toolkit';
+
 import type { SummaryTargetType } from '@/models/summaryRequest';
 import type { DeviceStatus } from '@/services/deviceStatus';
 import { SummaryRateLimitError, type SummaryService } from '@/services/summaries/summaryService';
 import { truncateGraphemes } from '@/utils/text';
-import { compact, delay, maxBy } from 'es-toolkit';
 
 import { devOptions } from './devOptions';
 

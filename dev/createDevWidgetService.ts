@@ -1,6 +1,7 @@
+import { Platform } from 'react-native';
+
 import { createWidgetService } from '@/platform/widgets/createWidgetService';
 import type { WidgetService } from '@/services/widgets/widgetService';
-import { Platform } from 'react-native';
 
 /** A phone gets real widgets that show the scenario. A browser has no home screen to update. */
 export function createDevWidgetService(): WidgetService {

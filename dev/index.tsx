@@ -1,9 +1,10 @@
 import '@expo/metro-runtime';
 
-import { registerWidgetEntryPoints } from '@/platform/widgets/registerWidgetEntryPoints';
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
+
+import { registerWidgetEntryPoints } from '@/platform/widgets/registerWidgetEntryPoints';
 
 import { loadCanvasKit } from './browser/loadCanvasKit';
 

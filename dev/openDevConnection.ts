@@ -1,6 +1,7 @@
+import { Platform } from 'react-native';
+
 import { openSqliteConnection } from '@/platform/openSqliteConnection';
 import type { DatabaseConnection } from '@/services/database/connection';
-import { Platform } from 'react-native';
 
 import { devOptions } from './devOptions';
 

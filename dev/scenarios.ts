@@ -1,7 +1,8 @@
-import type { PhotoDirectory } from '@/services/photos/photoStorage';
-import type { Services } from '@/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range } from 'es-toolkit';
+
+import type { PhotoDirectory } from '@/services/photos/photoStorage';
+import type { Services } from '@/services/services';
 
 import { getLaunchParameter } from './devOptions';
 import { copySamplePhotos } from './sample/copySamplePhotos';

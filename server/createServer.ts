@@ -1,6 +1,7 @@
-import { SUMMARY_PATH, type SummaryResponse } from '@/models/summaryRequest';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+
+import { SUMMARY_PATH, type SummaryResponse } from '@/models/summaryRequest';
 
 import type { ServerConfig } from './config';
 import { createDailyQuota } from './dailyQuota';

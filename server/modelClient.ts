@@ -1,6 +1,7 @@
-import type { SummaryTargetType } from '@/models/summaryRequest';
 import { trimEnd } from 'es-toolkit';
 import { z } from 'zod';
+
+import type { SummaryTargetType } from '@/models/summaryRequest';
 
 import type { ServerConfig } from './config';
 import { HttpError } from './httpError';

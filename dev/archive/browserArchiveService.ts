@@ -1,5 +1,6 @@
-import type { ArchiveService } from '@/services/archive/archiveService';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import type { ArchiveService } from '@/services/archive/archiveService';
 
 import { createZipFunctions, type FileStore } from './createZipFunctions';
 

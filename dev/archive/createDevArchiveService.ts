@@ -1,11 +1,9 @@
-import { archiveService } from '@/platform/archive/archiveService';
-import type { ArchiveService, ArchiveWriter } from '@/services/archive/archiveService';
 import { delay } from 'es-toolkit';
 import { Platform } from 'react-native';
 
 import { devOptions } from '@/dev/devOptions';
-
-import { browserArchiveService } from './browserArchiveService';
+import { archiveService } from '@/platform/archive/archiveService';
+import type { ArchiveService, ArchiveWriter } from '@/services/archive/archiveService';
 
 const SLOW_FILE_DELAY_MS = 100;
 
@@ -20,8 +18,12 @@ function addFileDelay(writer: ArchiveWriter): ArchiveWriter {
 }
 
 /** Returns the ArchiveService with the `disk` dev option applied. */
-export function createDevArchiveService(): ArchiveService {
-  const service = Platform.OS === 'web' ? browserArchiveService : archiveService;
+export async function createDevArchiveService(): Promise<ArchiveService> {
+  // The stand-in uses zip.js, which Hermes cannot parse, so a phone must not load it.
+  const service =
+    Platform.OS === 'web'
+      ? (await import('./browserArchiveService')).browserArchiveService
+      : archiveService;
   return {
     ...service,
     getFreeByteCount: async () =>

@@ -1,11 +1,3 @@
-import { getFileName, normalizePath } from '@/models/archive/archiveLayout';
-import type {
-  ArchiveFile,
-  ArchiveReader,
-  ArchiveService,
-  ArchiveWriter,
-} from '@/services/archive/archiveService';
-import { processItems } from '@/services/archive/taskControl';
 import {
   BlobReader,
   configure,
@@ -15,6 +7,15 @@ import {
   ZipWriter,
 } from '@zip.js/zip.js';
 import { once } from 'es-toolkit';
+
+import { getFileName, normalizePath } from '@/models/archive/archiveLayout';
+import type {
+  ArchiveFile,
+  ArchiveReader,
+  ArchiveService,
+  ArchiveWriter,
+} from '@/services/archive/archiveService';
+import { processItems } from '@/services/archive/taskControl';
 
 configure({ useWebWorkers: false });
 

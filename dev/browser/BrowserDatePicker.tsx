@@ -1,9 +1,10 @@
+import { isValid, lightFormat, parseISO } from 'date-fns';
+import type { ReactNode } from 'react';
+
 import { DatePickerSheet } from '@/components/datePicker/DatePickerSheet';
 import { fonts, radii, spacing } from '@/constants/theme';
 import type { DatePickerProps } from '@/hooks/platformComponents/datePickerProps';
 import { useTheme } from '@/hooks/theme/useTheme';
-import { isValid, lightFormat, parseISO } from 'date-fns';
-import type { ReactNode } from 'react';
 
 export function BrowserDatePicker(props: DatePickerProps): ReactNode {
   const { palette, colorScheme } = useTheme();

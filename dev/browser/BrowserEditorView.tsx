@@ -1,4 +1,3 @@
-import type { EditorViewProps } from '@/hooks/platformComponents/editorViewProps';
 import type { EditorBridge } from '@10play/tentap-editor';
 import {
   type ReactNode,
@@ -8,6 +7,8 @@ import {
   useRef,
   useState,
 } from 'react';
+
+import type { EditorViewProps } from '@/hooks/platformComponents/editorViewProps';
 
 /** Returns the page that phones load, with the globals that their WebView would inject. */
 function createPageHtml(editor: EditorBridge): string | undefined {

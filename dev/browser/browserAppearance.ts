@@ -1,5 +1,6 @@
-import type { NativeAppearance } from '@/services/nativeAppearance';
 import { noop } from 'es-toolkit';
+
+import type { NativeAppearance } from '@/services/nativeAppearance';
 
 /**
  * react-native-web has no `Appearance.setColorScheme`. CSS `color-scheme` is no substitute, because

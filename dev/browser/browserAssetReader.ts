@@ -1,7 +1,7 @@
-import type { AssetReader } from '@/services/assetReader';
 import { Asset } from 'expo-asset';
 
 import { encodeBase64 } from '@/dev/encodeBase64';
+import type { AssetReader } from '@/services/assetReader';
 
 export const browserAssetReader: AssetReader = {
   readBase64: async (moduleId) => {

@@ -1,8 +1,7 @@
+import { devOptions } from '@/dev/devOptions';
 import { photoPicker } from '@/platform/photos/photoPicker';
 import { parseExifDate } from '@/services/photos/parseExifDate';
 import type { PhotoPicker, PickedPhoto } from '@/services/photos/photoPicker';
-
-import { devOptions } from '@/dev/devOptions';
 
 const MAX_EXIF_BYTES = 65_536;
 const EXIF_DATE_PATTERN = /\d{4}:\d\d:\d\d \d\d:\d\d:\d\d/g;

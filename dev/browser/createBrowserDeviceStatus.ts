@@ -1,5 +1,6 @@
-import type { DeviceState, DeviceStatus } from '@/services/deviceStatus';
 import { createStore } from 'zustand/vanilla';
+
+import type { DeviceState, DeviceStatus } from '@/services/deviceStatus';
 
 export function createBrowserDeviceStatus(): DeviceStatus {
   const reducedMotionQuery = matchMedia('(prefers-reduced-motion: reduce)');

@@ -1,5 +1,6 @@
-import type { PhotoDirectory } from '@/services/photos/photoStorage';
 import { createStore, del, entries, set } from 'idb-keyval';
+
+import type { PhotoDirectory } from '@/services/photos/photoStorage';
 
 /** Keeps the files in IndexedDB and serves them as object URLs. */
 export async function openBrowserPhotoDirectory(directoryName: string): Promise<PhotoDirectory> {

@@ -1,7 +1,8 @@
-import { getPhotoFileName, type PhotoDirectory } from '@/services/photos/photoStorage';
 import { memoize } from 'es-toolkit';
 import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
+
+import { getPhotoFileName, type PhotoDirectory } from '@/services/photos/photoStorage';
 
 import type { SamplePhotoFile } from './insertSampleProjects';
 

@@ -1,5 +1,6 @@
-import { STORY_COLORS } from '@/constants/palettes';
 import { range } from 'es-toolkit';
+
+import { STORY_COLORS } from '@/constants/palettes';
 
 import { lampProject } from './lampProject';
 import { otherProjects } from './otherProjects';

@@ -1,3 +1,5 @@
+import { parseISO, subDays } from 'date-fns';
+
 import { STORY_COLORS } from '@/constants/palettes';
 import { createEntryTime, toLocalDate } from '@/models/localDate';
 import { createNote, createPlainDocument, type Note } from '@/models/note';
@@ -5,7 +7,6 @@ import { type Entry, RECORD_TYPES, type RecordByType, type RecordType } from '@/
 import type { BlockNode } from '@/models/richText';
 import type { Database } from '@/services/database/database';
 import { writeRecords } from '@/services/database/writeRecords';
-import { parseISO, subDays } from 'date-fns';
 
 import { getSampleId, type SampleEntry, type SampleProject } from './sampleProject';
 

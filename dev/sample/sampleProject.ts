@@ -1,5 +1,6 @@
-import type { BlockNode } from '@/models/richText';
 import { v5 as deriveUuid } from 'uuid';
+
+import type { BlockNode } from '@/models/richText';
 
 export type SampleEntry = [
   daysAgo: number,

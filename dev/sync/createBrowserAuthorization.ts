@@ -1,8 +1,8 @@
-import type { DriveAuthorization } from '@/services/sync/drive/driveAuthorization';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { devOptions } from '@/dev/devOptions';
 import type { ScenarioName } from '@/dev/scenarios';
+import type { DriveAuthorization } from '@/services/sync/drive/driveAuthorization';
 
 /** Consent signs the browser profile in to the account that the `account` URL parameter names. */
 export function createBrowserAuthorization(scenarioName: ScenarioName): DriveAuthorization {

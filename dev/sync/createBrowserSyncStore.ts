@@ -1,9 +1,9 @@
-import { createDriveSyncStore } from '@/services/sync/drive/createDriveSyncStore';
-import { SyncError, type SyncErrorCode, type SyncStore } from '@/services/sync/syncStore';
 import { delay, once } from 'es-toolkit';
 
 import { type DevOptions, devOptions } from '@/dev/devOptions';
 import type { ScenarioName } from '@/dev/scenarios';
+import { createDriveSyncStore } from '@/services/sync/drive/createDriveSyncStore';
+import { SyncError, type SyncErrorCode, type SyncStore } from '@/services/sync/syncStore';
 
 import { createBrowserAuthorization } from './createBrowserAuthorization';
 import { dataUriFiles } from './dataUriFiles';

@@ -1,8 +1,8 @@
-import { createSyncStore } from '@/platform/sync/createSyncStore';
-import type { SyncStore } from '@/services/sync/syncStore';
 import { Platform } from 'react-native';
 
 import type { ScenarioName } from '@/dev/scenarios';
+import { createSyncStore } from '@/platform/sync/createSyncStore';
+import type { SyncStore } from '@/services/sync/syncStore';
 
 import { createBrowserSyncStore } from './createBrowserSyncStore';
 import { createSignedOutSyncStore } from './createSignedOutSyncStore';

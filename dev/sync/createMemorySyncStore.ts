@@ -1,8 +1,9 @@
+import { isEqual } from 'es-toolkit';
+
 import { formatRecordKey, getIdsOfType } from '@/models/recordVersion';
 import { mergeWireRecords, type WireRecord } from '@/models/wireRecord';
 import { type AccountStatus, SyncError, type SyncStore } from '@/services/sync/syncStore';
 import { createEmitter } from '@/utils/createEmitter';
-import { isEqual } from 'es-toolkit';
 
 const DEFAULT_ACCOUNT: AccountStatus = { state: 'available', accountId: 'maker' };
 

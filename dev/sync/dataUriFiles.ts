@@ -1,6 +1,5 @@
-import type { TransferFiles } from '@/services/sync/transferFiles';
-
 import { encodeBase64 } from '@/dev/encodeBase64';
+import type { TransferFiles } from '@/services/sync/transferFiles';
 
 const MIME_TYPES = { jpg: 'image/jpeg', json: 'application/json' };
 

@@ -1,4 +1,3 @@
-import { findPlan, type StoreProof } from '@/models/purchases';
 import {
   Environment,
   SignedDataVerifier,
@@ -6,6 +5,7 @@ import {
   VerificationStatus,
 } from '@apple/app-store-server-library';
 
+import { findPlan, type StoreProof } from '@/models/purchases';
 import type { ServerConfig } from '@/server/config';
 import { HttpError } from '@/server/httpError';
 

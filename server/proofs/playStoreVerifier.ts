@@ -1,7 +1,7 @@
-import { findPlan } from '@/models/purchases';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 
+import { findPlan } from '@/models/purchases';
 import type { ServerConfig } from '@/server/config';
 import { HttpError } from '@/server/httpError';
 

@@ -1,5 +1,4 @@
 import type { StoreProof } from '@/models/purchases';
-
 import type { ServerConfig } from '@/server/config';
 import { HttpError } from '@/server/httpError';
 
