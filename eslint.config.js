@@ -55,7 +55,7 @@ function createLayerConfig(layer, layerIndex) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'ios', 'android', 'dev/public', '**/.expo', 'test-results']),
+  globalIgnores(['**/dist', 'ios', 'android', 'dev/public', '**/.expo', 'test-results']),
   expoConfig,
   prettierConfig,
   {
