@@ -64,8 +64,8 @@ export const palettes: Record<PaletteId, Palette> = {
   },
   topography: {
     background: '#0A0E10',
-    headerOverlay: 'rgba(10,14,16,0.35)',
-    surface: 'rgba(4,7,9,0.6)',
+    headerOverlay: 'rgba(10,14,16,0.17)',
+    surface: 'rgba(4,7,9,0.31)',
     surfaceRaised: '#161D20',
     border: 'rgba(226,214,186,0.2)',
     textPrimary: '#F4F1EA',
@@ -82,7 +82,7 @@ export const palettes: Record<PaletteId, Palette> = {
   rainbow: {
     background: '#08070E',
     headerOverlay: 'rgba(8,7,14,0.37)',
-    surface: 'rgba(12,10,21,0.62)',
+    surface: 'rgba(12,10,21,0.51)',
     surfaceRaised: '#191624',
     border: 'rgba(226,214,255,0.18)',
     textPrimary: '#FAF8FD',
@@ -98,7 +98,7 @@ export const palettes: Record<PaletteId, Palette> = {
   },
   starryNight: {
     background: '#060918',
-    headerOverlay: 'rgba(6,9,24,0.3)',
+    headerOverlay: 'rgba(6,9,24,0.28)',
     surface: 'rgba(7,10,28,0.66)',
     surfaceRaised: '#141A33',
     border: 'rgba(196,208,255,0.18)',
@@ -133,7 +133,7 @@ export const palettes: Record<PaletteId, Palette> = {
   oceanDeep: {
     background: '#030E1A',
     headerOverlay: 'rgba(3,14,26,0.4)',
-    surface: 'rgba(3,14,27,0.58)',
+    surface: 'rgba(3,14,27,0.53)',
     surfaceRaised: '#0C2132',
     border: 'rgba(170,228,240,0.18)',
     textPrimary: '#EEF7F8',

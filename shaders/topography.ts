@@ -4,10 +4,10 @@
 // Motions: the terrain morphs, a survey light travels, a highlight climbs through the terraces.
 
 export const topographySource = `
-const float3 BASIN_COLOR = float3(0.012, 0.15, 0.19);
-const float3 LOWLAND_COLOR = float3(0.062, 0.13, 0.16);
-const float3 UPLAND_COLOR = float3(0.125, 0.135, 0.14);
-const float3 SUMMIT_COLOR = float3(0.26, 0.185, 0.11);
+const float3 BASIN_COLOR = float3(0.016, 0.21, 0.265);
+const float3 LOWLAND_COLOR = float3(0.08, 0.175, 0.215);
+const float3 UPLAND_COLOR = float3(0.165, 0.18, 0.185);
+const float3 SUMMIT_COLOR = float3(0.36, 0.255, 0.15);
 const float3 BASIN_EDGE_COLOR = float3(0.22, 0.56, 0.60);
 const float3 SUMMIT_EDGE_COLOR = float3(0.74, 0.57, 0.35);
 // Elevations of the transitions into the lowland, upland and summit colors.
@@ -24,12 +24,12 @@ const float MIN_SLOPE = 0.001;  // Prevents division by zero on level ground.
 const float2 LIGHT_DIRECTION = float2(0.6, 0.8);  // Unit vector, from the top left.
 const float SHADOW_WIDTH = 5.5;  // dp, beside an edge that is parallel to the light.
 const float SHADOW_WIDTH_VARIATION = 4.0;  // dp
-const float SHADOW_OPACITY = 0.42;
-const float SHADOW_OPACITY_VARIATION = 0.24;
+const float SHADOW_OPACITY = 0.24;
+const float SHADOW_OPACITY_VARIATION = 0.13;
 const float ANTIALIASING_WIDTH = 0.7;  // dp
 const float EDGE_WIDTH = 1.5;  // dp
-const float EDGE_OPACITY = 0.21;
-const float EDGE_OPACITY_VARIATION = 0.14;
+const float EDGE_OPACITY = 0.08;
+const float EDGE_OPACITY_VARIATION = 0.05;
 
 const float HIGHLIGHT_CYCLES = 10.0;
 const float HIGHLIGHT_ANGLE_PER_TERRACE = 0.55;

@@ -10,9 +10,6 @@ import { getContrastRatio, measureScene } from './measureScene';
 const MIN_CONTRAST = 4.5;
 /** How far an overlay may exceed its minimum alpha, to allow for frames that are not sampled. */
 const MAX_ALPHA_MARGIN = 0.1;
-/** These alphas are always allowed: a scene's lines interfere with text even at 4.5:1. */
-const ALLOWED_SURFACE_ALPHA = 0.62;
-const ALLOWED_HEADER_ALPHA = 0.35;
 const MIN_GRAPHIC_CONTRAST = 3;
 /** Four shades cannot all differ by 3:1, because black and white differ by only 21:1. */
 const MIN_SHADE_CONTRAST = 1.45;
@@ -141,9 +138,7 @@ describe.each(ANIMATED_THEME_IDS)('%s uses the lowest sufficient overlay alpha',
       Math.min(...Object.values(getCardContrasts(candidate, sceneColors))),
     );
 
-    expect(colord(palette.surface).alpha()).toBeLessThanOrEqual(
-      Math.max(minimumAlpha + MAX_ALPHA_MARGIN, ALLOWED_SURFACE_ALPHA),
-    );
+    expect(colord(palette.surface).alpha()).toBeLessThanOrEqual(minimumAlpha + MAX_ALPHA_MARGIN);
   });
 
   test('behind the header', async () => {
@@ -154,7 +149,7 @@ describe.each(ANIMATED_THEME_IDS)('%s uses the lowest sufficient overlay alpha',
     );
 
     expect(colord(palette.headerOverlay).alpha()).toBeLessThanOrEqual(
-      Math.max(minimumAlpha + MAX_ALPHA_MARGIN, ALLOWED_HEADER_ALPHA),
+      minimumAlpha + MAX_ALPHA_MARGIN,
     );
   });
 });
